@@ -1,0 +1,41 @@
+import { promisify } from 'node:util';
+import { constants, gunzipSync, gzip } from 'node:zlib';
+
+import type { FastifyReply } from 'fastify';
+import Negotiator from 'negotiator';
+
+const compress = promisify(gzip);
+
+/** A JSON response body, serialized and compressed once for all of its readers. */
+export interface EncodedBody {
+  readonly json: Buffer;
+  readonly gzip: Buffer;
+}
+
+/** Copies `bytes` out of the larger allocation that zlib or pg returned. */
+function copyBytes(bytes: Buffer): Buffer {
+  return Buffer.from(new Uint8Array(bytes).buffer);
+}
+
+export async function encodeBody(value: unknown): Promise<EncodedBody> {
+  const json = Buffer.from(JSON.stringify(value));
+  const gzipBytes = await compress(json, {
+    level: constants.Z_BEST_COMPRESSION,
+  });
+  return { json: copyBytes(json), gzip: copyBytes(gzipBytes) };
+}
+
+export function restoreBody(gzipBytes: Buffer): EncodedBody {
+  return { json: copyBytes(gunzipSync(gzipBytes)), gzip: copyBytes(gzipBytes) };
+}
+
+export function sendEncodedBody(
+  reply: FastifyReply,
+  body: EncodedBody
+): FastifyReply {
+  const encoding = new Negotiator(reply.request).encoding(['gzip']);
+  if (encoding !== undefined) reply.header('content-encoding', encoding);
+  return reply
+    .type('application/json; charset=utf-8')
+    .send(encoding === undefined ? body.json : body.gzip);
+}

@@ -16,6 +16,9 @@ const LEASE_MS = 3 * SECOND_MS;
 const LEASE_RENEWAL_INTERVAL_MS = SECOND_MS;
 const MIN_POLL_INTERVAL_MS = 10;
 const MAX_POLL_INTERVAL_MS = 200;
+/** The age up to which the app shows a board as fresh. */
+const MAX_RECENT_BODY_AGE_MS = 120 * SECOND_MS;
+const MAX_RECENT_BODY_COUNT = 50;
 
 const leaseExpiry = sql<Date>`now() + ${toInterval(LEASE_MS)}`;
 
@@ -37,6 +40,8 @@ export interface SharedCacheRead {
 export interface SharedCache {
   /** Calls `fetchEntry` unless another instance has the result or is fetching it. */
   readonly readEntry: (read: SharedCacheRead) => Promise<CacheEntry>;
+  /** Returns the newest stored bodies whose keys start with `keyPrefix`. */
+  readonly listRecentBodies: (keyPrefix: string) => Promise<EncodedBody[]>;
 }
 
 /**
@@ -140,7 +145,23 @@ export function createSharedCache(
     return { result: err(createTimeoutError()), storedAtMs: Date.now() };
   }
 
-  return { readEntry };
+  async function listRecentBodies(keyPrefix: string): Promise<EncodedBody[]> {
+    const rows = await guardQuery(() =>
+      database
+        .selectFrom('feed_cache')
+        .select('gzip_body')
+        .where('cache_key', 'like', `${keyPrefix}%`)
+        .where(getAgeMs('fetched_at'), '<', MAX_RECENT_BODY_AGE_MS)
+        .orderBy('fetched_at', 'desc')
+        .limit(MAX_RECENT_BODY_COUNT)
+        .execute()
+    );
+    return rows
+      .unwrapOr([])
+      .flatMap((row) => (row.gzip_body ? [restoreBody(row.gzip_body)] : []));
+  }
+
+  return { readEntry, listRecentBodies };
 }
 
 /** Deletes the rows that no instance has written for `retentionMs`. */

@@ -77,7 +77,7 @@ function readProviders(reader: SettingsReader): ProviderSettings {
     })),
     siri: reader.readProvider('SIRI_URL', () => ({
       username: reader.readCredential('SIRI_USERNAME', types.TEXT),
-      password: reader.readCredential('SIRI_PASSWORD', types.TEXT),
+      password: reader.readSetting('SIRI_PASSWORD', types.TEXT),
     })),
     tfl: reader.readProvider('TFL_URL', () => ({
       apiKey: reader.readSetting('TFL_API_KEY', types.API_KEY),

@@ -33,7 +33,7 @@ export interface ProviderSettings {
   readonly railService?: KeyedProvider;
   readonly siri?: Provider & {
     readonly username: string;
-    readonly password: string;
+    readonly password?: string;
   };
   readonly tfl?: Provider & { readonly apiKey?: string };
   readonly translink?: KeyedProvider;

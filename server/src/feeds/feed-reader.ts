@@ -3,7 +3,11 @@ import type { FastifyBaseLogger } from 'fastify';
 import { LRUCache } from 'lru-cache';
 
 import type { ApiResult } from '../api-error';
-import { type CacheEntry, createSharedCache } from '../cache/shared-cache';
+import {
+  type CacheEntry,
+  createSharedCache,
+  type SharedCache,
+} from '../cache/shared-cache';
 import type { FeedLimits, FeedName } from '../config/config.types';
 import { mapFeeds } from '../config/map-feeds';
 import type { Database } from '../database/database';
@@ -31,7 +35,7 @@ export interface FeedRead extends Omit<FeedCall<unknown>, 'deadlineMs'> {
   readonly deadlineMs?: number;
 }
 
-export interface FeedReader {
+export interface FeedReader extends Pick<SharedCache, 'listRecentBodies'> {
   /**
    * Returns the value of `fetchValue` as a response body. Reads of one
    * `cacheKey` share one provider call per TTL, across instances.
@@ -143,6 +147,7 @@ export function createFeedReader(options: FeedReaderOptions): FeedReader {
 
   return {
     readBody,
+    listRecentBodies: sharedCache.listRecentBodies,
     getFeedState: (feedName) => state.feeds[feedName].getState(),
     async resetFeeds() {
       state = createState();

@@ -4,6 +4,8 @@ import { constants, gunzipSync, gzip } from 'node:zlib';
 import type { FastifyReply } from 'fastify';
 import Negotiator from 'negotiator';
 
+import type { ApiResult } from '../api-error';
+
 const compress = promisify(gzip);
 
 /** A JSON response body, serialized and compressed once for all of its readers. */
@@ -29,13 +31,15 @@ export function restoreBody(gzipBytes: Buffer): EncodedBody {
   return { json: copyBytes(gunzipSync(gzipBytes)), gzip: copyBytes(gzipBytes) };
 }
 
-export function sendEncodedBody(
+/** Sends the body, or throws the error for the server's error handler. */
+export function sendBodyResult(
   reply: FastifyReply,
-  body: EncodedBody
+  result: ApiResult<EncodedBody>
 ): FastifyReply {
+  if (result.isErr()) throw result.error;
   const encoding = new Negotiator(reply.request).encoding(['gzip']);
   if (encoding !== undefined) reply.header('content-encoding', encoding);
   return reply
     .type('application/json; charset=utf-8')
-    .send(encoding === undefined ? body.json : body.gzip);
+    .send(encoding === undefined ? result.value.json : result.value.gzip);
 }

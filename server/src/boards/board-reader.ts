@@ -1,0 +1,134 @@
+import {
+  type Board,
+  type BoardQuery,
+  createLocationId,
+  type Location,
+} from '@rightaway/contract';
+import type { FastifyBaseLogger } from 'fastify';
+import { err, ok } from 'neverthrow';
+
+import { ApiError, type ApiResult } from '../api-error';
+import type { GuardQuery } from '../database/query-guard';
+import type { FeedBoard } from '../feeds/adapter.types';
+import type { Adapters } from '../feeds/adapters';
+import type { FeedRead, FeedReader } from '../feeds/feed-reader';
+import type { FlightStatusHistory } from '../flights/flight-status-history';
+import type { EncodedBody } from '../http/encoded-body';
+import type { LocationRepository } from '../locations/location-repository';
+import { selectBoardFeed } from './select-feed';
+
+export interface BoardDependencies {
+  readonly adapters: Adapters;
+  readonly feedReader: FeedReader;
+  readonly flightHistory: FlightStatusHistory;
+  readonly guardQuery: GuardQuery;
+  readonly locations: LocationRepository;
+  readonly logger: FastifyBaseLogger;
+  readonly getNow: () => Date;
+}
+
+export type ReadBoard = (
+  query: BoardQuery,
+  options: Pick<FeedRead, 'isRefresh' | 'deadlineMs'>
+) => Promise<ApiResult<EncodedBody>>;
+
+/** The unfiltered board's key, and the prefix of the filtered boards' keys. */
+export function getBoardCacheKey(locationId: string): string {
+  return `board:${locationId}:`;
+}
+
+export function createBoardReader({
+  adapters,
+  feedReader,
+  flightHistory,
+  guardQuery,
+  locations,
+  logger,
+  getNow,
+}: BoardDependencies): ReadBoard {
+  async function completeBoard(
+    { id: locationId, mode }: Location,
+    { departures, messages, windowMinutes }: FeedBoard,
+    now: Date
+  ): Promise<Board> {
+    if (mode === 'air') {
+      await guardQuery(() => flightHistory.recordStatuses(departures, now));
+    }
+    const fetchedAt = now.toISOString();
+    return {
+      locationId,
+      departures: [...departures],
+      messages: messages.map((message) => ({
+        locationId,
+        ...message,
+        fetchedAt,
+      })),
+      fetchedAt,
+      windowMinutes,
+    };
+  }
+
+  async function validateFilter(
+    location: Location,
+    callingPointCode: string
+  ): Promise<ApiResult<unknown>> {
+    return selectBoardFeed(location, adapters) === 'rail'
+      ? locations.findLocation(createLocationId('train', callingPointCode))
+      : err(
+          new ApiError(
+            'unsupported_request',
+            `The feed of ${location.id} does not support callingPointCode`
+          )
+        );
+  }
+
+  return async ({ locationId, mode, callingPointCode }, options) => {
+    if (!locationId.startsWith(mode)) {
+      return err(
+        new ApiError(
+          'invalid_request',
+          `mode ${mode} does not match location ${locationId}`
+        )
+      );
+    }
+    const locationResult = await locations.findLocation(locationId);
+    if (locationResult.isErr()) return err(locationResult.error);
+    const location = locationResult.value;
+    if (callingPointCode !== undefined) {
+      const filter = await validateFilter(location, callingPointCode);
+      if (filter.isErr()) return err(filter.error);
+    }
+
+    const feedName = selectBoardFeed(location, adapters);
+    const adapter = adapters[feedName];
+    if (adapter === undefined) {
+      return err(
+        new ApiError(
+          'feed_not_configured',
+          `The ${feedName} feed is not configured`
+        )
+      );
+    }
+    return feedReader.readBody({
+      feedName,
+      locationId,
+      cacheKey: getBoardCacheKey(locationId) + (callingPointCode ?? ''),
+      isRefresh: options.isRefresh,
+      deadlineMs: options.deadlineMs,
+      async fetchValue(sendRequest) {
+        const now = getNow();
+        const query = { location, callingPointCode, now };
+        const result = await adapter.fetchBoard(query, sendRequest);
+        if (result.isErr()) return result;
+        const { malformedRowCount } = result.value;
+        if (malformedRowCount > 0) {
+          logger.warn(
+            { feed: feedName, malformedRowCount },
+            'Skipped malformed provider rows'
+          );
+        }
+        return ok(await completeBoard(location, result.value, now));
+      },
+    });
+  };
+}

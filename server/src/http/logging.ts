@@ -1,0 +1,51 @@
+import {
+  type FastifyReply,
+  type FastifyRequest,
+  type FastifyServerOptions,
+  LogController,
+  type LogLevel,
+} from 'fastify';
+
+export interface LogStream {
+  readonly write: (line: string) => void;
+}
+
+/** Replaces Fastify's request lines, which hold the URL and client address. */
+class RouteLogController extends LogController {
+  constructor() {
+    super({ disableRequestLogging: true });
+  }
+
+  override requestCompleted(
+    _error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply
+  ): void {
+    request.log.info({
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      durationMs: Math.round(reply.elapsedTime),
+    });
+  }
+
+  /** A handler that outlives its deadline gets here; the error holds the URL. */
+  override replyAlreadySent(): void {}
+
+  override promiseRejectedAfterSent(): void {}
+}
+
+export function createLoggingOptions(
+  level: LogLevel,
+  stream?: LogStream
+): Pick<
+  FastifyServerOptions,
+  'logger' | 'logController' | 'childLoggerFactory'
+> {
+  return {
+    logger: { level, stream },
+    logController: new RouteLogController(),
+    // A request writes one line, so it needs no logger with a request id.
+    childLoggerFactory: (logger) => logger,
+  };
+}

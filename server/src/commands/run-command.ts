@@ -11,23 +11,25 @@ import { describeError } from '../describe-error';
 const ENVIRONMENT_FILE = '.env';
 const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
 
-/** A variable that is already set wins over the file. */
-function loadEnvironmentFile(): void {
-  if (!existsSync(ENVIRONMENT_FILE)) return;
+export function readEnvironmentFile(): NodeJS.Dict<string> {
   // Unlike `process.loadEnvFile`, TextDecoder drops a byte order mark.
-  const text = new TextDecoder().decode(readFileSync(ENVIRONMENT_FILE));
-  Object.assign(process.env, { ...parseEnv(text), ...process.env });
+  return existsSync(ENVIRONMENT_FILE)
+    ? parseEnv(new TextDecoder().decode(readFileSync(ENVIRONMENT_FILE)))
+    : {};
 }
 
-/** Loads `.env` and runs `main`. A failure prints one line and exits with 1. */
-export function runCommand(main: () => Promise<void>): Promise<void> {
-  return Promise.resolve()
-    .then(loadEnvironmentFile)
-    .then(main)
-    .catch((error: unknown) => {
-      console.error(describeError(error));
-      process.exit(1);
-    });
+/**
+ * Loads the variables of `.env` that are not set yet, and runs `main`. A
+ * failure prints one line and exits with status 1.
+ */
+export async function runCommand(main: () => Promise<void>): Promise<void> {
+  try {
+    Object.assign(process.env, { ...readEnvironmentFile(), ...process.env });
+    await main();
+  } catch (error) {
+    console.error(describeError(error));
+    process.exit(1);
+  }
 }
 
 /** Returns the settings of this process, or throws with the invalid ones. */

@@ -1,0 +1,88 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { strings } from '../i18n/strings';
+import { navigateBack } from '../navigation/navigate-back';
+import { LAYOUT, SPACING } from '../theme/theme';
+import { useAppTheme } from '../theme/theme-context';
+import { AppText } from './app-text';
+import { IconButton } from './icon-button';
+
+/** The black ground of a screen, clear of the system bars and the keyboard. */
+export function ScreenContainer({
+  children,
+}: {
+  readonly children: ReactNode;
+}): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      <SafeAreaView role="main" style={styles.fill}>
+        {children}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+interface ScreenProps {
+  readonly title: string;
+  /** A control at the end of the header. */
+  readonly action?: ReactNode;
+  readonly onBack?: () => void;
+  readonly children: ReactNode;
+}
+
+/** A screen with a back button, a title and one centred column of content. */
+export function Screen({
+  title,
+  action,
+  onBack = navigateBack,
+  children,
+}: ScreenProps): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <ScreenContainer>
+      <View style={[styles.headerBorder, { borderColor: colors.divider }]}>
+        <View style={[styles.column, styles.header]}>
+          <IconButton
+            icon={ChevronLeft}
+            label={strings.common.back}
+            onPress={onBack}
+          />
+          <AppText
+            variant="title"
+            headingLevel={1}
+            numberOfLines={2}
+            style={styles.fill}
+          >
+            {title}
+          </AppText>
+          {action}
+        </View>
+      </View>
+      <View style={[styles.column, styles.fill]}>{children}</View>
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: LAYOUT.contentMaxWidth,
+  },
+  headerBorder: { borderBottomWidth: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.s,
+  },
+});

@@ -1,0 +1,54 @@
+import { type ReactNode, useState } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  StyleSheet,
+  type ViewProps,
+} from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { DURATIONS_MS, LAYOUT } from '../theme/theme';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+const DIMMED_OPACITY = 0.55;
+
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPressIn' | 'onPressOut'
+> {
+  readonly style?: ViewProps['style'];
+  readonly children: ReactNode;
+}
+
+/** The base of every control: a button of at least 44 points that fades while pressed. */
+export function Touchable({
+  style,
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  const [isPressed, setIsPressed] = useState(false);
+  return (
+    <AnimatedPressable
+      role="button"
+      {...pressableProps}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[
+        styles.target,
+        style,
+        {
+          opacity: isPressed || pressableProps.disabled ? DIMMED_OPACITY : 1,
+          transitionProperty: 'opacity',
+          transitionDuration: DURATIONS_MS.press,
+        },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: LAYOUT.touchTargetSize,
+    minHeight: LAYOUT.touchTargetSize,
+  },
+});

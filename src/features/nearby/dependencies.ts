@@ -1,0 +1,5 @@
+import type { CoreDependencies } from '@/core/core-dependencies';
+
+export function createNearbyDependencies(_core: CoreDependencies): object {
+  return {};
+}

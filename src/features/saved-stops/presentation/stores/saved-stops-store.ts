@@ -1,0 +1,92 @@
+import type { Location } from '@rightaway/contract';
+import { ok } from 'neverthrow';
+
+import type { AppResult } from '@/core/errors/app-error';
+import type { PersistentStore } from '@/core/storage/persistent-store';
+import type { Clock } from '@/core/time/clock';
+import type { BoardFilter } from '@/features/boards/domain/board-filter';
+
+import {
+  createSavedStop,
+  insertSavedStop,
+  removeSavedStop,
+  type SavedStop,
+  type SavedStopList,
+} from '../../domain/saved-stop';
+import type { CurrentPageStore } from './current-page-store';
+
+type Update = Promise<AppResult<SavedStopList>>;
+
+/** Each action shows its own refusal or storage failure to the user. */
+export interface SavedStopsStore extends PersistentStore<SavedStopList> {
+  /** Appends a stop and makes it the current page. */
+  readonly saveLocation: (location: Location, filter?: BoardFilter) => Update;
+  /** Deleting the current page selects the previous one. */
+  readonly deleteStop: (stop: SavedStop) => Update;
+  /** Undoes {@link deleteStop}: the stop returns to its former position. */
+  readonly restoreStop: (stop: SavedStop) => Update;
+  readonly moveStop: (stopId: string, toIndex: number) => Update;
+  /** A blank label restores the location's name. */
+  readonly renameStop: (stopId: string, label: string) => Update;
+  readonly setStopFilter: (
+    stopId: string,
+    filter: BoardFilter | undefined
+  ) => Update;
+}
+
+interface SavedStopsStoreOptions {
+  readonly store: PersistentStore<SavedStopList>;
+  readonly currentPageStore: CurrentPageStore;
+  readonly clock: Clock;
+}
+
+export function createSavedStopsStore({
+  store,
+  currentPageStore,
+  clock,
+}: SavedStopsStoreOptions): SavedStopsStore {
+  const insertStop = (stop: SavedStop): Update =>
+    store.updateValue((stops) => insertSavedStop(stops, stop));
+
+  const patchStop = (stopId: string, patch: Partial<SavedStop>): Update =>
+    store.updateValue((stops) =>
+      ok(
+        stops.map((stop) => (stop.id === stopId ? { ...stop, ...patch } : stop))
+      )
+    );
+
+  return {
+    ...store,
+    async saveLocation(location, filter) {
+      const stop = createSavedStop(location, { filter, now: clock.getNow() });
+      return (await insertStop(stop)).andTee(() =>
+        currentPageStore.selectStop(stop.id)
+      );
+    },
+    async deleteStop({ id, order }) {
+      const result = await store.updateValue((stops) =>
+        ok(removeSavedStop(stops, id))
+      );
+      return result.andTee((stops) => {
+        const previousStop = stops[Math.max(0, order - 1)];
+        if (previousStop && currentPageStore.getState().stopId === id) {
+          currentPageStore.selectStop(previousStop.id);
+        }
+      });
+    },
+    restoreStop: insertStop,
+    moveStop: (stopId, toIndex) =>
+      store.updateValue((stops) => {
+        const stop = stops.find(({ id }) => id === stopId);
+        return stop
+          ? insertSavedStop(removeSavedStop(stops, stopId), {
+              ...stop,
+              order: Math.max(0, toIndex),
+            })
+          : ok(stops);
+      }),
+    renameStop: (stopId, label) =>
+      patchStop(stopId, { label: label.trim() || undefined }),
+    setStopFilter: (stopId, filter) => patchStop(stopId, { filter }),
+  };
+}

@@ -1,5 +1,6 @@
 import type { FeedBoardQuery } from '../adapter.types';
 import type { MappedRow } from '../collect-departures';
+import { groupDistinctValues } from '../group-values';
 import { getAirportName, hasFlightExpired, mapFlight } from './map-flight';
 import type { FeedFlight } from './schemas';
 
@@ -16,20 +17,6 @@ function isPassengerFlight(flight: FeedFlight): boolean {
 /** A codeshare row has no other link to its operating flight. */
 function getSlotKey({ scheduledTime, airport }: FeedFlight): string {
   return `${scheduledTime.getTime()}|${airport.iata ?? airport.name}`;
-}
-
-function groupDistinctValues(
-  entries: readonly (readonly [key: string, value: string | undefined])[]
-): Map<string, Set<string>> {
-  const valuesByKey = new Map<string, Set<string>>();
-  for (const [key, value] of entries) {
-    if (value === undefined) continue;
-    valuesByKey.set(
-      key,
-      (valuesByKey.get(key) ?? new Set<string>()).add(value)
-    );
-  }
-  return valuesByKey;
 }
 
 function groupNumbersBySlot(

@@ -5,18 +5,14 @@ import {
   BOARD_WINDOW_MINUTES,
   getTruncatedWindowMinutes,
 } from '../board-window';
-import { collectDepartures, type MappedRow } from '../collect-departures';
+import { collectDepartures } from '../collect-departures';
 import {
   buildStopMonitoringRequest,
   MAX_VISIT_COUNT,
   type SiriSettings,
 } from './build-request';
-import { mapJourney } from './map-journey';
+import { mapJourneys } from './map-journeys';
 import { parseDelivery } from './parse-delivery';
-
-function hasLiveData(row: MappedRow): boolean {
-  return typeof row === 'object' && row.expected !== undefined;
-}
 
 /** Buses in Great Britain, from a SIRI Stop Monitoring server. */
 export function createSiriAdapter(settings: SiriSettings): BoardAdapter {
@@ -25,25 +21,19 @@ export function createSiriAdapter(settings: SiriSettings): BoardAdapter {
       const response = await sendRequest(
         buildStopMonitoringRequest(settings, query)
       );
-      return response.andThen(parseDelivery).andThen((journeys) => {
-        const rows = journeys
-          .map((journey) =>
-            journey === 'malformed' ? journey : mapJourney(journey, query)
-          )
-          // Of two visits of one journey, the first in this order is kept.
-          .sort((first, second) => +hasLiveData(second) - +hasLiveData(first));
-        return collectDepartures(rows).map((board) => ({
+      return response.andThen(parseDelivery).andThen((journeys) =>
+        collectDepartures(mapJourneys(journeys, query)).map((board) => ({
           ...board,
           messages: [],
           windowMinutes:
-            rows.length < MAX_VISIT_COUNT
+            journeys.length < MAX_VISIT_COUNT
               ? BOARD_WINDOW_MINUTES
               : getTruncatedWindowMinutes(
                   board.departures.map(getEffectiveTime),
                   query.now
                 ),
-        }));
-      });
+        }))
+      );
     },
   };
 }

@@ -1,6 +1,7 @@
 import type { FeedBoardQuery } from '../adapter.types';
-import { createBusDeparture, hasBusLeft } from '../bus-departure';
+import { type BusCall, createBusDeparture, hasBusLeft } from '../bus-departure';
 import type { MappedRow } from '../collect-departures';
+import { groupDistinctValues } from '../group-values';
 import type { SiriJourney } from './schemas';
 
 interface CallEvent {
@@ -32,10 +33,10 @@ function readCallEvents({
   ];
 }
 
-export function mapJourney(
+function readBusCall(
   journey: SiriJourney,
   query: FeedBoardQuery
-): MappedRow {
+): BusCall | 'omitted' | 'malformed' {
   const events = readCallEvents(journey);
   const [arrival, departure] = events;
   const displayedEvent =
@@ -61,22 +62,49 @@ export function mapJourney(
       .every((time) => hasBusLeft(time, query.now));
   if (isTerminating || hasLeft) return 'omitted';
 
-  // Journey references and item identifiers are not unique on all servers.
-  const aimedAt = departure.aimedAt ?? arrival.aimedAt;
+  // Journey references and item identifiers are not unique on all servers, and
+  // NextBuses words the destination differently once a bus is tracked.
   const journeyKey =
-    aimedAt?.getTime() ??
+    (departure.aimedAt ?? arrival.aimedAt)?.getTime() ??
     journey.VehicleRef ??
     displayedEvent.expectedAt?.getTime();
-  return createBusDeparture(
-    {
-      rowKey: [route, destination, journeyKey].join('|'),
-      route,
-      destination,
-      scheduledAt: displayedEvent.aimedAt ?? departure.aimedAt,
-      expectedAt: displayedEvent.expectedAt,
-      isReportedDelayed: displayedEvent.status === 'delayed',
-      isCancelled: events.some(({ status }) => status === 'cancelled'),
-    },
-    query
+  return {
+    rowKey: [route, journeyKey, journey.DestinationRef].join('|'),
+    route,
+    destination,
+    scheduledAt: displayedEvent.aimedAt ?? departure.aimedAt,
+    expectedAt: displayedEvent.expectedAt,
+    isReportedDelayed: displayedEvent.status === 'delayed',
+    isCancelled: events.some(({ status }) => status === 'cancelled'),
+  };
+}
+
+function hasLiveData(call: BusCall): boolean {
+  return call.isCancelled || call.expectedAt !== undefined;
+}
+
+/** Calls with live data come first, so that they win over a timetable duplicate. */
+export function mapJourneys(
+  journeys: readonly (SiriJourney | 'malformed')[],
+  query: FeedBoardQuery
+): MappedRow[] {
+  const rows = journeys.map((journey) =>
+    journey === 'malformed' ? journey : readBusCall(journey, query)
   );
+  const calls = rows
+    .filter((row) => typeof row === 'object')
+    .sort((first, second) => +hasLiveData(second) - +hasLiveData(first));
+  const destinationsByKey = groupDistinctValues(
+    calls.map(({ rowKey, destination }) => [rowKey, destination])
+  );
+  const getUniqueKey = ({ rowKey, destination }: BusCall): string =>
+    destinationsByKey.get(rowKey)?.size === 1
+      ? rowKey
+      : `${rowKey}|${destination}`;
+  return [
+    ...calls.map((call) =>
+      createBusDeparture({ ...call, rowKey: getUniqueKey(call) }, query)
+    ),
+    ...rows.filter((row) => typeof row === 'string'),
+  ];
 }

@@ -2,14 +2,14 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 
+import { readEnvironmentFile } from '@rightaway/server/commands/run-command';
 import {
   type Database,
   openDatabase,
 } from '@rightaway/server/database/database';
 import { migrateDatabase } from '@rightaway/server/database/migrate';
+import { describeError } from '@rightaway/server/describe-error';
 import pg from 'pg';
-
-import { readEnvFile } from './env-file';
 
 /** Debian's and Fedora's socket directory, then Homebrew's. */
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
@@ -50,7 +50,7 @@ function getDefaultServerUrl(): string {
 function getDatabaseUrl(databaseName: string): string {
   const serverUrl =
     process.env.DATABASE_URL ||
-    readEnvFile().DATABASE_URL ||
+    readEnvironmentFile().DATABASE_URL ||
     getDefaultServerUrl();
   // The URL class rejects the socket form `postgresql://user@/name`.
   const authorityAndPath = /^(postgres(?:ql)?:\/\/[^/?]*)[^?]*/;
@@ -63,7 +63,7 @@ function getDatabaseUrl(databaseName: string): string {
 function describeDatabaseError(error: unknown, client: pg.Client): string {
   const { host, port, user } = client;
   const code = error instanceof Error && 'code' in error ? error.code : '';
-  const cause = (error instanceof Error && error.message) || String(code);
+  const cause = describeError(error);
   switch (code) {
     case INVALID_AUTHORIZATION:
       return `PostgreSQL refused the connection (${cause}). Create the role: sudo -u postgres createuser --createdb ${user}`;
@@ -121,9 +121,14 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
     databaseUrl,
     dropDatabase: async () => {
       await database.destroy();
-      await runMaintenance((client) =>
-        client.query(`DROP DATABASE ${databaseName} WITH (FORCE)`)
-      );
+      await runMaintenance(async (client) => {
+        // WITH (FORCE) needs a superuser whenever autovacuum is connected.
+        await client.query(
+          'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+          [databaseName]
+        );
+        await client.query(`DROP DATABASE ${databaseName}`);
+      });
     },
   };
 }

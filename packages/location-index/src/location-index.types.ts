@@ -6,6 +6,13 @@ export interface SearchOptions {
   readonly limit?: number;
 }
 
+export interface OpenOptions {
+  /** The output of `encodeLocationDelta`, to apply over the index. */
+  readonly deltaBytes?: Uint8Array;
+  /** For a caller that uses `verifyLocationIndex`, which does not block. */
+  readonly skipChecksum?: boolean;
+}
+
 export interface IndexMetadata {
   /** `<datasetId>:<sequence>`. */
   readonly version: string;
@@ -18,9 +25,9 @@ export interface IndexMetadata {
 export interface LocationIndex {
   readonly metadata: IndexMetadata;
   readonly locationCount: number;
-  /** Most relevant first. Empty for a query under two characters. */
+  /** Most relevant first. Empty for a query outside 2 to 100 characters. */
   searchLocations(query: string, options?: SearchOptions): Location[];
   findLocation(locationId: string): Location | undefined;
-  /** Bus stops only, nearest first. */
-  findNearbyStops(query: NearbyQuery): Location[];
+  /** Nearest first. `mode` defaults to bus. */
+  findNearbyStops(query: NearbyQuery, mode?: Mode): Location[];
 }

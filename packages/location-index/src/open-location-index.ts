@@ -1,35 +1,105 @@
-import { type Location, selectWithinRadius } from '@rightaway/contract';
-import { Result } from 'neverthrow';
+import { getBoundingBox, selectWithinRadius } from '@rightaway/contract';
+import { Result, ResultAsync } from 'neverthrow';
 
-import { IndexFormatError } from './index-format-error';
-import type { IndexMetadata, LocationIndex } from './location-index.types';
+import {
+  type IndexFile,
+  readIndexFile,
+  verifyChecksum,
+} from './format/index-file';
+import { IndexFormatError } from './format/index-format-error';
+import { subtractVersions } from './index-version';
+import type { LocationIndex, OpenOptions } from './location-index.types';
+import { searchSegments } from './search/search-segments';
+import { openSegment } from './segment';
 
+const TIME_SLICE_MS = 8;
+
+function convertError(cause: unknown): IndexFormatError {
+  return cause instanceof IndexFormatError
+    ? cause
+    : new IndexFormatError('The index header is malformed', { cause });
+}
+
+/** A cumulative delta also applies to every version that it passes through. */
+function assertApplicable(
+  base: IndexFile,
+  { delta, metadata }: IndexFile
+): void {
+  const { version } = base.metadata;
+  if (!delta) throw new IndexFormatError('deltaBytes is not a delta file');
+  if (!(
+    subtractVersions(version, delta.baseVersion) >= 0 &&
+    subtractVersions(metadata.version, version) >= 0
+  )) {
+    throw new IndexFormatError(
+      `The delta from ${delta.baseVersion} to ${metadata.version} does not apply to version ${version}`
+    );
+  }
+}
+
+function createIndex(base: IndexFile, overlay?: IndexFile): LocationIndex {
+  if (base.delta) {
+    throw new IndexFormatError('The file is a delta, not a complete index');
+  }
+  if (overlay) assertApplicable(base, overlay);
+  const supersededIds = new Set(overlay?.delta?.supersededIds);
+  const segments = [openSegment(base, supersededIds)];
+  if (overlay) segments.push(openSegment(overlay));
+
+  return {
+    metadata: (overlay ?? base).metadata,
+
+    // Computed on demand, because it looks up every superseded id.
+    get locationCount() {
+      const { findLocation } = openSegment(base);
+      return (
+        segments.reduce((total, { rowCount }) => total + rowCount, 0) -
+        Array.from(supersededIds).filter(findLocation).length
+      );
+    },
+
+    searchLocations: (query, options) =>
+      searchSegments(segments, { ...options, query }),
+
+    findLocation: (locationId) =>
+      segments.flatMap((segment) => segment.findLocation(locationId) ?? [])[0],
+
+    findNearbyStops(query, mode = 'bus') {
+      const box = getBoundingBox(query, query.radius);
+      const stops = segments
+        .flatMap((segment) => segment.findLocationsInBox(box))
+        .filter((location) => location.mode === mode);
+      return selectWithinRadius(stops, query);
+    },
+  };
+}
+
+/** Opens an index in place: `bytes` must not change while it is in use. */
 export function openLocationIndex(
-  bytes: Uint8Array
+  bytes: Uint8Array,
+  { deltaBytes, skipChecksum = false }: OpenOptions = {}
 ): Result<LocationIndex, IndexFormatError> {
+  function readFile(fileBytes: Uint8Array): IndexFile {
+    if (!skipChecksum) Array.from(verifyChecksum(fileBytes));
+    return readIndexFile(fileBytes);
+  }
   return Result.fromThrowable(
-    (): { metadata: IndexMetadata; locations: Location[] } =>
-      JSON.parse(new TextDecoder().decode(bytes)),
-    () => new IndexFormatError('The bytes are not a location index')
-  )().map(({ metadata, locations }) => ({
-    metadata,
-    locationCount: locations.length,
-    searchLocations: (query, { mode, limit = 50 } = {}) =>
-      locations
-        .filter(
-          (location) =>
-            query.length >= 2 &&
-            (mode === undefined || location.mode === mode) &&
-            `${location.name} ${location.code}`
-              .toLowerCase()
-              .includes(query.toLowerCase())
-        )
-        .slice(0, limit),
-    findLocation: (locationId) => locations.find(({ id }) => id === locationId),
-    findNearbyStops: (query) =>
-      selectWithinRadius(
-        locations.filter(({ mode }) => mode === 'bus'),
-        query
-      ),
-  }));
+    () => createIndex(readFile(bytes), deltaBytes && readFile(deltaBytes)),
+    convertError
+  )();
+}
+
+/** Verifies a file's checksum in time slices, so that input stays responsive. */
+export function verifyLocationIndex(
+  bytes: Uint8Array
+): ResultAsync<void, IndexFormatError> {
+  return ResultAsync.fromThrowable(async () => {
+    const chunks = verifyChecksum(bytes);
+    let deadline = 0;
+    while (!chunks.next().done) {
+      if (Date.now() < deadline) continue;
+      await new Promise((resolve) => setTimeout(resolve));
+      deadline = Date.now() + TIME_SLICE_MS;
+    }
+  }, convertError)();
 }

@@ -1,0 +1,120 @@
+import type { Location } from '@rightaway/contract';
+
+import {
+  type Column,
+  type Columns,
+  encodeIntegerLists,
+  encodeIntegers,
+  encodeStrings,
+  type GetColumn,
+  openStrings,
+} from './columns';
+import type { SortedKeys } from './ordering';
+import { listSearchEntries, MODE_FLAGS } from './search-entries';
+
+/** The inverted index (term to entries) and forward index (entry to terms). */
+export interface TermTable {
+  /** Sorted, so the terms with one prefix have consecutive ids. */
+  readonly terms: SortedKeys<string>;
+  /** Each term's entries in ascending order: bus stops come last. */
+  readonly postings: Column;
+  readonly postingOffsets: Column;
+  /** Each entry's name terms, followed by its locality terms. */
+  readonly entryTerms: Column;
+  readonly entryTermOffsets: Column;
+  readonly entryNameLengths: Column;
+  readonly entryFlags: Column;
+  readonly entryFirstRows: Column;
+  readonly entryRowCounts: Column;
+  /** Returns the terms of stations and airports, by term id. */
+  getStationTerms(): ReadonlyMap<number, string>;
+}
+
+interface TermRecord {
+  id: number;
+  readonly postings: number[];
+}
+
+export function encodeTermTable(rows: readonly Location[]): Columns {
+  const entries = listSearchEntries(rows);
+  const recordsByTerm = new Map<string, TermRecord>();
+  const entryRecords = entries.map(({ nameTerms, localityTerms }, entry) =>
+    nameTerms.concat(localityTerms).map((term) => {
+      let record = recordsByTerm.get(term);
+      if (!record) {
+        record = { id: 0, postings: [] };
+        recordsByTerm.set(term, record);
+      }
+      const { postings } = record;
+      if (postings[postings.length - 1] !== entry) postings.push(entry);
+      return record;
+    })
+  );
+
+  const terms = Array.from(recordsByTerm.keys()).sort();
+  const records = terms.flatMap((term) => recordsByTerm.get(term) ?? []);
+  records.forEach((record, id) => {
+    record.id = id;
+  });
+
+  return {
+    ...encodeStrings('terms', terms),
+    ...encodeIntegerLists(
+      'postings',
+      records.map(({ postings }) => postings)
+    ),
+    ...encodeIntegerLists(
+      'entryTerms',
+      entryRecords.map((list) => list.map(({ id }) => id))
+    ),
+    ...encodeIntegers(
+      'entryNameLengths',
+      entries.map(({ nameTerms }) => nameTerms.length)
+    ),
+    ...encodeIntegers(
+      'entryFlags',
+      entries.map(({ flags }) => flags)
+    ),
+    ...encodeIntegers(
+      'entryFirstRows',
+      entries.map(({ firstRow }) => firstRow)
+    ),
+    ...encodeIntegers(
+      'entryRowCounts',
+      entries.map(({ rowCount }) => rowCount)
+    ),
+  };
+}
+
+export function openTermTable(getColumn: GetColumn): TermTable {
+  const readTerm = openStrings(getColumn, 'terms');
+  const postingOffsets = getColumn('postings.offsets');
+  const entryTerms = getColumn('entryTerms');
+  const entryTermOffsets = getColumn('entryTerms.offsets');
+  const entryFlags = getColumn('entryFlags');
+  let stationTerms: Map<number, string> | undefined;
+
+  function readStationTerms(): Map<number, string> {
+    const firstBusEntry = entryFlags.findIndex(
+      (flags) => flags === MODE_FLAGS.bus
+    );
+    // Without a bus entry the end is undefined, which selects every term.
+    const ids = new Set(
+      entryTerms.subarray(0, entryTermOffsets[firstBusEntry])
+    );
+    return new Map(Array.from(ids, (id) => [id, readTerm(id)]));
+  }
+
+  return {
+    terms: { length: postingOffsets.length - 1, getKey: readTerm },
+    postings: getColumn('postings'),
+    postingOffsets,
+    entryTerms,
+    entryTermOffsets,
+    entryNameLengths: getColumn('entryNameLengths'),
+    entryFlags,
+    entryFirstRows: getColumn('entryFirstRows'),
+    entryRowCounts: getColumn('entryRowCounts'),
+    getStationTerms: () => (stationTerms ??= readStationTerms()),
+  };
+}

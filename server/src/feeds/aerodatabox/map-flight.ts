@@ -51,7 +51,11 @@ export function mapFlight(flight: FeedFlight, locationId: string): Departure {
   const status = STATUS_BY_FEED_STATUS.get(flight.status);
   const timing = deriveTiming({
     scheduledAt: flight.scheduledTime,
-    expectedAt: flight.revisedTime ?? undefined,
+    // A cancelled row repeats its scheduled time, which would read "On time".
+    expectedAt:
+      flight.status === 'CanceledUncertain'
+        ? undefined
+        : (flight.revisedTime ?? undefined),
     isReportedDelayed: status === 'delayed',
     isCancelled: status === 'cancelled',
   });

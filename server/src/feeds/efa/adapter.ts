@@ -95,14 +95,6 @@ export function createEfaAdapter(settings: EfaSettings): BoardAdapter {
   return {
     async fetchBoard(query, sendRequest) {
       const { location } = query;
-      if (query.callingPointCode !== undefined) {
-        return err(
-          new ApiError(
-            'unsupported_request',
-            `callingPointCode is not supported for ${location.id}`
-          )
-        );
-      }
       const client = createClient(settings, sendRequest);
 
       /** Returns undefined when `stopId` does not identify `location`. */

@@ -33,6 +33,21 @@ function readCallEvents({
   ];
 }
 
+/**
+ * A bus can wait at the stop, so both of its times must have passed. The aimed
+ * time of a bus that is reported delayed says nothing about its position.
+ */
+function hasJourneyLeft(events: readonly CallEvent[], now: Date): boolean {
+  return (
+    events.some(({ status }) => status === 'departed') ||
+    events.every(({ aimedAt, expectedAt, status }) =>
+      expectedAt
+        ? hasBusLeft(expectedAt, now)
+        : !aimedAt || (status !== 'delayed' && hasBusLeft(aimedAt, now))
+    )
+  );
+}
+
 function readBusCall(
   journey: SiriJourney,
   query: FeedBoardQuery
@@ -54,13 +69,7 @@ function readBusCall(
     (journey.DestinationRef === undefined
       ? destination === query.location.name
       : journey.DestinationRef === query.location.code);
-  // A bus can wait at the stop, so both of its times must have passed.
-  const hasLeft =
-    departure.status === 'departed' ||
-    events
-      .flatMap(({ aimedAt, expectedAt }) => expectedAt ?? aimedAt ?? [])
-      .every((time) => hasBusLeft(time, query.now));
-  if (isTerminating || hasLeft) return 'omitted';
+  if (isTerminating || hasJourneyLeft(events, query.now)) return 'omitted';
 
   // Journey references and item identifiers are not unique on all servers, and
   // NextBuses words the destination differently once a bus is tracked.

@@ -48,16 +48,20 @@ const outcomeFields = {
   ErrorCondition: z.unknown().optional(),
 };
 
+/** The XML parser reads an element without children as an empty string. */
+const deliverySchema = z.preprocess(
+  (value) => (value === '' ? {} : value),
+  z.object({
+    ...outcomeFields,
+    MonitoredStopVisit: createRowListSchema(visitSchema).default([]),
+  })
+);
+
 export const siriDocumentSchema = z.object({
   Siri: z.object({
     ServiceDelivery: z.object({
       ...outcomeFields,
-      StopMonitoringDelivery: z
-        .object({
-          ...outcomeFields,
-          MonitoredStopVisit: createRowListSchema(visitSchema).default([]),
-        })
-        .optional(),
+      StopMonitoringDelivery: deliverySchema.optional(),
     }),
   }),
 });

@@ -32,6 +32,8 @@ export function mapPredictions(
 
   function mapPrediction(prediction: TflPrediction): MappedRow {
     if (!isCurrentBus(prediction, query.now)) return 'omitted';
+    const destination = prediction.destinationName ?? prediction.towards;
+    if (destination === undefined) return 'malformed';
 
     const { lineName, vehicleId, tripId, expectedArrival } = prediction;
     const vehicleKey = `${lineName}|${vehicleId ?? +expectedArrival}`;
@@ -50,7 +52,7 @@ export function mapPredictions(
       {
         rowKey: [vehicleKey, tripId, callIndex].join('|'),
         route: lineName,
-        destination: prediction.destinationName,
+        destination,
         expectedAt: expectedArrival,
       },
       query

@@ -14,7 +14,9 @@ const textSchema = optionalTextSchema.transform((text) =>
 
 const predictionSchema = z.object({
   lineName: textSchema.pipe(z.string()),
-  destinationName: textSchema.pipe(z.string()),
+  destinationName: textSchema,
+  /** The direction of the stop, which all of its routes share. */
+  towards: textSchema,
   expectedArrival: requiredDateSchema,
   timeToLive: optionalDateSchema,
   vehicleId: textSchema,

@@ -31,15 +31,26 @@ export interface ExportOptions {
   readonly outputDirectory: string;
   /** Without it, the web app calls its own origin. */
   readonly apiUrl?: string;
+  readonly hasSourceMaps?: boolean;
 }
 
 export async function exportApp({
   platform,
   outputDirectory,
   apiUrl,
+  hasSourceMaps = false,
 }: ExportOptions): Promise<void> {
+  // The Hermes compiler's only Linux build is for x64.
+  const hasHermesCompiler =
+    process.platform !== 'linux' || process.arch === 'x64';
   await runExpoCli(
-    ['export', '--platform', platform, '--output-dir', outputDirectory],
+    [
+      'export',
+      `--platform=${platform}`,
+      `--output-dir=${outputDirectory}`,
+      ...(hasHermesCompiler ? [] : ['--no-bytecode']),
+      ...(hasSourceMaps ? ['--source-maps'] : []),
+    ],
     { EXPO_PUBLIC_API_URL: apiUrl, NODE_ENV: 'production' }
   );
 }

@@ -1,0 +1,36 @@
+import { readFileSync } from 'node:fs';
+
+import * as z from 'zod';
+
+import packageJson from '../../package.json' with { type: 'json' };
+
+const DEVELOPMENT_SOURCE = /(^|\/)(dev|e2e|testing)\/|\.test\.\w+$/;
+const PACKAGE_NAME = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
+
+const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+
+function isDevelopmentSource(source: string): boolean {
+  const packageName = PACKAGE_NAME.exec(source)?.[1];
+  return packageName === undefined
+    ? DEVELOPMENT_SOURCE.test(source)
+    : packageName in packageJson.devDependencies;
+}
+
+/** Throws if a source is in dev/, in test support or in a devDependency. */
+export function assertReleaseSources(sourceMapFiles: readonly string[]): void {
+  const sources = sourceMapFiles.flatMap(
+    (file) =>
+      sourceMapSchema.parse(JSON.parse(readFileSync(file, 'utf8'))).sources
+  );
+  if (sources.length === 0) {
+    throw new Error(
+      'The bundle has no source map, so its sources are unknown.'
+    );
+  }
+  const developmentSources = new Set(sources.filter(isDevelopmentSource));
+  if (developmentSources.size > 0) {
+    throw new Error(
+      `The bundle includes development code: ${[...developmentSources].join(', ')}`
+    );
+  }
+}

@@ -30,15 +30,14 @@ export interface TemporaryDatabase extends OpenedDatabase {
 
 /** Returns the address that `psql` would use without arguments. */
 function getDefaultServerUrl(): string {
-  const { PGHOST, PGPORT, PGUSER } = process.env;
-  const port = PGPORT || '5432';
+  const port = process.env.PGPORT || '5432';
   const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>
     existsSync(`${directory}/.s.PGSQL.${port}`)
   );
   const parameters = new URLSearchParams({
-    host: PGHOST || socketDirectory || 'localhost',
+    host: process.env.PGHOST || socketDirectory || 'localhost',
     port,
-    user: PGUSER || userInfo().username,
+    user: process.env.PGUSER || userInfo().username,
   });
   return `postgresql:///?${parameters}`;
 }

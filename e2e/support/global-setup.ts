@@ -1,0 +1,3 @@
+import '../../dev/generate-assets';
+
+export { ensureWebExport as default } from '../../dev/web-export';

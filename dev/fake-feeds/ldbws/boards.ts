@@ -12,17 +12,20 @@ import {
   listLaterCallGroups,
   type RailSnapshot,
   renderRow,
+  renderRowWithDetails,
   renderStop,
   type StationService,
 } from './services';
 
 const MAX_ROW_COUNT = 150;
+const MAX_DETAILED_ROW_COUNT = 25;
 const MAX_WINDOW_MINUTES = 120;
 
 export interface BoardRequest {
   readonly station: Stop;
   readonly filterStation?: Stop;
   readonly filterType: 'to' | 'from';
+  readonly hasDetails: boolean;
   readonly numRows: number;
   readonly timeOffset: number;
   readonly timeWindow: number;
@@ -73,7 +76,13 @@ function listServices(
         getScheduledMinute(first, first.call) -
         getScheduledMinute(second, second.call)
     )
-    .slice(0, Math.min(request.numRows, MAX_ROW_COUNT));
+    .slice(
+      0,
+      Math.min(
+        request.numRows,
+        request.hasDetails ? MAX_DETAILED_ROW_COUNT : MAX_ROW_COUNT
+      )
+    );
 }
 
 /** Returns HTML fragments, as the provider does. */
@@ -115,10 +124,11 @@ export function renderBoard(
   const { station, filterStation, filterType } = request;
   const services =
     snapshot.scenario === 'empty' ? [] : listServices(request, snapshot);
+  const renderService = request.hasDetails ? renderRowWithDetails : renderRow;
   const renderRows = (isBus: boolean): object[] =>
     services
       .filter(({ condition }) => (condition === 'replacement_bus') === isBus)
-      .map((service) => renderRow(service, snapshot));
+      .map((service) => renderService(service, snapshot));
   return {
     ...renderStop(station),
     filterLocationName: filterStation?.name,

@@ -19,6 +19,11 @@ import {
 const BOARD_API_KEY = 'fake-rail-board-key';
 const SERVICE_API_KEY = 'fake-rail-service-key';
 
+const BOARD_OPERATIONS = [
+  { path: '/GetDepartureBoard/:crs', hasDetails: false },
+  { path: '/GetDepBoardWithDetails/:crs', hasDetails: true },
+];
+
 const boardQuerySchema = z.object({
   numRows: z.coerce.number().int().positive().default(10),
   timeOffset: z.coerce.number().int().min(-120).max(119).default(0),
@@ -62,27 +67,34 @@ export const fakeLdbwsFeed: FakeFeed = {
     RAIL_SERVICE_API_KEY: SERVICE_API_KEY,
   }),
   registerRoutes(server, context) {
-    server.get<{ Params: { crs: string } }>(
-      '/GetDepartureBoard/:crs',
-      { onRequest: createApiKeyHook(BOARD_API_KEY) },
-      async (request, reply) => {
-        const { data: query } = boardQuerySchema.safeParse(request.query);
-        if (!query) {
-          return reply.code(400).send({ Message: 'The request is invalid.' });
+    for (const { path, hasDetails } of BOARD_OPERATIONS) {
+      server.get<{ Params: { crs: string } }>(
+        path,
+        { onRequest: createApiKeyHook(BOARD_API_KEY) },
+        async (request, reply) => {
+          const { data: query } = boardQuerySchema.safeParse(request.query);
+          if (!query) {
+            return reply.code(400).send({ Message: 'The request is invalid.' });
+          }
+          const snapshot = takeSnapshot(context);
+          const { stationsByCode } = snapshot.network;
+          const station = stationsByCode.get(request.params.crs);
+          const filterStation = stationsByCode.get(query.filterCrs ?? '');
+          if (!station || (query.filterCrs && !filterStation)) {
+            return reply
+              .code(400)
+              .send({ Message: 'Invalid crs code supplied' });
+          }
+          return {
+            generatedAt: snapshot.generatedAt,
+            ...renderBoard(
+              { ...query, station, filterStation, hasDetails },
+              snapshot
+            ),
+          };
         }
-        const snapshot = takeSnapshot(context);
-        const { stationsByCode } = snapshot.network;
-        const station = stationsByCode.get(request.params.crs);
-        const filterStation = stationsByCode.get(query.filterCrs ?? '');
-        if (!station || (query.filterCrs && !filterStation)) {
-          return reply.code(400).send({ Message: 'Invalid crs code supplied' });
-        }
-        return {
-          generatedAt: snapshot.generatedAt,
-          ...renderBoard({ ...query, station, filterStation }, snapshot),
-        };
-      }
-    );
+      );
+    }
 
     server.get<{ Params: { serviceId: string } }>(
       '/GetServiceDetails/:serviceId',

@@ -159,13 +159,16 @@ export function renderRow(
   };
 }
 
-export function renderServiceDetails(
-  service: StationService,
-  snapshot: RailSnapshot
-): object {
-  const renderGroup = (calls: readonly Call[]): object => ({
+function renderCallGroups(
+  groups: readonly (readonly Call[])[],
+  {
+    service,
+    nowMinute,
+  }: { readonly service: StationService; readonly nowMinute: number }
+): object[] {
+  return groups.map((calls) => ({
     callingPoint: calls.map((call) => {
-      const report = getReport({ ...service, call }, snapshot.nowMinute);
+      const report = getReport({ ...service, call }, nowMinute);
       return {
         ...renderStop(call.stop),
         st: formatScheduledTime({ ...service, call }),
@@ -174,15 +177,38 @@ export function renderServiceDetails(
         isCancelled: service.condition === 'cancelled',
       };
     }),
-  });
+  }));
+}
+
+export function renderRowWithDetails(
+  service: StationService,
+  snapshot: RailSnapshot
+): object {
+  return {
+    ...renderRow(service, snapshot),
+    subsequentCallingPoints: renderCallGroups(listLaterCallGroups(service), {
+      ...snapshot,
+      service,
+    }),
+  };
+}
+
+export function renderServiceDetails(
+  service: StationService,
+  snapshot: RailSnapshot
+): object {
   const { calls } = service.route;
   const previousCalls = calls.slice(0, calls.indexOf(service.call));
+  const context = { ...snapshot, service };
   return {
     ...renderStop(service.call.stop),
     ...renderStationCall(service, snapshot),
     ...(previousCalls.length > 0 && {
-      previousCallingPoints: [renderGroup(previousCalls)],
+      previousCallingPoints: renderCallGroups([previousCalls], context),
     }),
-    subsequentCallingPoints: listLaterCallGroups(service).map(renderGroup),
+    subsequentCallingPoints: renderCallGroups(
+      listLaterCallGroups(service),
+      context
+    ),
   };
 }

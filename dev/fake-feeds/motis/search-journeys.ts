@@ -113,6 +113,7 @@ export function searchJourneys(
 ): Journey[] {
   const { isArriveBy, journeyCount } = search;
   const journeys: Journey[] = [];
+  const farEnd = isArriveBy ? 'departureMinute' : 'arrivalMinute';
   let { minute } = search;
   while (journeys.length < journeyCount) {
     const found = findJourney(network, { ...search, minute });
@@ -120,7 +121,7 @@ export function searchJourneys(
     // The opposite search from the far end removes needless waiting.
     const opposite = findJourney(network, {
       ...search,
-      minute: isArriveBy ? found.departureMinute : found.arrivalMinute,
+      minute: found[farEnd],
       isArriveBy: !isArriveBy,
     });
     const journey =
@@ -129,6 +130,7 @@ export function searchJourneys(
       opposite.arrivalMinute <= found.arrivalMinute
         ? opposite
         : found;
+    if (journeys.at(-1)?.[farEnd] === journey[farEnd]) journeys.pop();
     journeys.push(journey);
     minute = isArriveBy
       ? journey.arrivalMinute - 1

@@ -22,6 +22,9 @@ import { REGIONAL_OPERATORS } from './regional-lines';
 /** The time that each call adds to the running time. */
 const CALL_MINUTES = { train: 1.5, tube: 2, walk: 5 };
 
+/** Track length per unit of straight-line distance. */
+const DETOUR_FACTOR = 1.15;
+
 const networksByStations = new WeakMap<readonly Location[], RailNetwork>();
 
 function scheduleCalls(
@@ -32,7 +35,8 @@ function scheduleCalls(
   return stops.map((stop, index) => {
     const previous = stops[index - 1];
     if (previous) {
-      const distanceKm = getDistanceMetres(previous, stop) / 1000;
+      const distanceKm =
+        (DETOUR_FACTOR * getDistanceMetres(previous, stop)) / 1000;
       const runningMinutes = (distanceKm / operator.speedKmh) * 60;
       offsetMinutes += Math.round(runningMinutes + CALL_MINUTES[mode]);
     }
@@ -40,34 +44,66 @@ function scheduleCalls(
   });
 }
 
-function getSeededPhase({ stops }: Line): number {
-  return getSeededInteger(stops.map(({ code }) => code).join(), 60);
+/**
+ * Returns a seeded phase, where possible one at which no other train leaves a
+ * stop of `calls` for the same destination in the same minute.
+ */
+function allocatePhase(
+  { calls, headwayMinutes }: Pick<Route, 'calls' | 'headwayMinutes'>,
+  allocatedSlots: Set<string>
+): number {
+  const codes = calls.map(({ stop }) => stop.code);
+  const listSlots = (phaseMinute: number): string[] =>
+    calls.slice(0, -1).flatMap(({ stop, offsetMinutes }) =>
+      Array.from({ length: 60 / headwayMinutes }, (_, tripIndex) => {
+        const minute = phaseMinute + tripIndex * headwayMinutes + offsetMinutes;
+        return `${stop.code}:${codes.at(-1)}:${minute % 60}`;
+      })
+    );
+  // The network's first route starts on the hour.
+  const firstMinute =
+    allocatedSlots.size === 0 ? 0 : getSeededInteger(codes.join(), 60);
+  const phaseMinute =
+    Array.from(
+      { length: headwayMinutes },
+      (_, index) => firstMinute + index
+    ).find(
+      (minute) => !listSlots(minute).some((slot) => allocatedSlots.has(slot))
+    ) ?? firstMinute;
+  for (const slot of listSlots(phaseMinute)) allocatedSlots.add(slot);
+  return phaseMinute;
 }
 
 /** Returns both directions of `line`, and of its portion beyond the division. */
-function createRoutes(line: Line, phaseMinute: number): Omit<Route, 'index'>[] {
+function createRoutes(
+  line: Line,
+  allocatedSlots: Set<string>
+): Omit<Route, 'index'>[] {
   const { stops, portionStops = [], ...fields } = line;
-  if (stops.length < 2) return [];
-  const calls = scheduleCalls(line);
-  const inbound = { ...fields, stops: stops.toReversed() };
-  const portion = { ...fields, stops: portionStops };
+  const createRoute = (routeStops: readonly Stop[]): Omit<Route, 'index'> => {
+    const calls = scheduleCalls({ ...line, stops: routeStops });
+    const phaseMinute = allocatePhase({ ...fields, calls }, allocatedSlots);
+    return { ...fields, phaseMinute, calls, portionCalls: [] };
+  };
+  const outbound = createRoute(stops);
   const divisionMinutes =
-    calls.find(({ stop }) => stop === portionStops[0])?.offsetMinutes ?? 0;
+    outbound.calls.find(({ stop }) => stop === portionStops[0])
+      ?.offsetMinutes ?? 0;
   return [
     {
-      ...fields,
-      phaseMinute,
-      calls,
-      portionCalls: scheduleCalls(portion, divisionMinutes),
+      ...outbound,
+      portionCalls: scheduleCalls(
+        { ...line, stops: portionStops },
+        divisionMinutes
+      ),
     },
+    createRoute(stops.toReversed()),
     {
-      ...fields,
-      phaseMinute: getSeededPhase(inbound),
-      calls: scheduleCalls(inbound),
-      portionCalls: [],
+      ...createRoute(portionStops),
+      phaseMinute: outbound.phaseMinute + divisionMinutes,
     },
-    ...createRoutes(portion, phaseMinute + divisionMinutes),
-  ];
+    createRoute(portionStops.toReversed()),
+  ].filter(({ calls }) => calls.length > 1);
 }
 
 function buildNetwork(locations: readonly Location[]): RailNetwork {
@@ -92,14 +128,13 @@ function buildNetwork(locations: readonly Location[]): RailNetwork {
       portionStops: findStations(portionCodes),
     }))
   );
+  const allocatedSlots = new Set<string>();
   const routes = [
     ...mainLines,
     ...createLocalLines(stations, mainLines),
     ...createInterchangeLines(findStations),
   ]
-    .flatMap((line, index) =>
-      createRoutes(line, index === 0 ? 0 : getSeededPhase(line))
-    )
+    .flatMap((line) => createRoutes(line, allocatedSlots))
     .map((route, index): Route => ({ ...route, index }));
 
   const callsByStop = new Map<Stop, RouteCall[]>();

@@ -1,6 +1,7 @@
 import type { Line, Operator, Stop } from './network.types';
 
 const HEADWAY_MINUTES = 60;
+const LOCAL_TRAIN = { speedKmh: 75, coachCount: 4 };
 const MAX_EXTENSION_KM = 15;
 const KM_PER_LAT_DEGREE = 111;
 const KM_PER_LON_DEGREE = 67;
@@ -53,8 +54,23 @@ function buildSpanningForest(
 }
 
 /** The London termini keep only their real destinations. */
-function isTerminus({ name }: Stop): boolean {
+function isLondonTerminus({ name }: Stop): boolean {
   return name.startsWith('London ');
+}
+
+/** Returns the operator with most lines at `stop`; of equals, the slowest. */
+function findMainOperator(
+  stop: Stop,
+  lines: readonly Line[]
+): Operator | undefined {
+  const operators = lines
+    .filter(({ stops }) => stops.includes(stop))
+    .map(({ operator }) => operator)
+    .sort((first, second) => first.speedKmh - second.speedKmh);
+  return findMinimum(
+    operators,
+    ({ code }) => -operators.filter((other) => other.code === code).length
+  );
 }
 
 /**
@@ -66,17 +82,10 @@ export function createLocalLines(
   stations: readonly Stop[],
   mainLines: readonly Line[]
 ): Line[] {
-  // The last line to call at a station is its most local one.
-  const operatorsByStop = new Map<Stop, Operator>(
-    mainLines.flatMap(({ stops, operator }) =>
-      stops.map((stop) => [stop, operator] as const)
-    )
-  );
-  const junctions = [...operatorsByStop.keys()].filter(
-    (stop) => !isTerminus(stop)
-  );
+  const mainStops = new Set(mainLines.flatMap(({ stops }) => stops));
+  const junctions = [...mainStops].filter((stop) => !isLondonTerminus(stop));
   const parentsByStop = buildSpanningForest(
-    stations.filter((station) => !operatorsByStop.has(station)),
+    stations.filter((station) => !mainStops.has(station)),
     junctions
   );
   const listPathFromRoot = (stop: Stop): [Stop, ...Stop[]] => {
@@ -89,6 +98,7 @@ export function createLocalLines(
   return leaves.flatMap((leaf): Line | [] => {
     const stops = listPathFromRoot(leaf);
     const [root] = stops;
+    // An obtuse angle at `leaf` keeps the line from doubling back.
     const extension = findNearest(
       leaf,
       junctions.filter(
@@ -98,11 +108,11 @@ export function createLocalLines(
             getSquaredKm(root, junction)
       )
     );
-    const operator = operatorsByStop.get(root);
+    const operator = findMainOperator(root, mainLines);
     if (!operator) return [];
     return {
       mode: 'train',
-      operator: { ...operator, speedKmh: 70, coachCount: 4 },
+      operator: { ...operator, ...LOCAL_TRAIN },
       headwayMinutes: HEADWAY_MINUTES,
       stops: extension ? [...stops, extension] : stops,
     };

@@ -5,8 +5,8 @@ import type { Call, RailNetwork, RouteCall, Trip } from './network.types';
 export const SCENARIO_DELAY_MINUTES = 7;
 export const MAX_DELAY_MINUTES = 24;
 
-const MAX_BUS_ROUTE_MINUTES = 45;
-const MAX_PLATFORM_COUNT = 12;
+const MAX_BUS_ROUTE_MINUTES = 60;
+const MAX_PLATFORM_COUNT = 16;
 
 /** Each condition's share of trips in the normal scenario, in percent. */
 const CONDITION_PERCENTAGES = [

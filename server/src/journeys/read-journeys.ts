@@ -1,16 +1,23 @@
 import {
+  findJourneyRequestProblem,
   getEpochMs,
   isTranslinkLocation,
   type JourneyRequest,
+  type JourneyRequestProblem,
   MINUTE_MS,
 } from '@rightaway/contract';
-import { err, Result } from 'neverthrow';
+import { err, ok, Result } from 'neverthrow';
 
 import { ApiError, type ApiResult } from '../api-error';
 import type { JourneyAdapter } from '../feeds/adapter.types';
 import type { FeedReader } from '../feeds/feed-reader';
-import type { EncodedBody } from '../http/encoded-body';
+import { encodeBody, type EncodedBody } from '../http/encoded-body';
 import type { LocationRepository } from '../locations/location-repository';
+
+const PROBLEM_MESSAGES: Record<JourneyRequestProblem, string> = {
+  same_station: 'from and to must differ',
+  earlier_day: 'time must not be on an earlier day in Europe/London',
+};
 
 export interface JourneyDependencies {
   /** Absent when the journey feed is not configured. */
@@ -23,8 +30,12 @@ export interface JourneyDependencies {
 /** Returns the journey options. A refused request spends no provider call. */
 export async function readJourneys(
   request: JourneyRequest,
-  { adapter, locations, feedReader }: JourneyDependencies
+  { adapter, locations, feedReader, getNow }: JourneyDependencies
 ): Promise<ApiResult<EncodedBody>> {
+  const problem = findJourneyRequestProblem(request, getNow());
+  if (problem) {
+    return err(new ApiError('invalid_request', PROBLEM_MESSAGES[problem]));
+  }
   const endpoints = Result.combine(
     await Promise.all([
       locations.findLocation(request.from),
@@ -56,11 +67,16 @@ export async function readJourneys(
   // The provider discards seconds, so one minute's requests share a result.
   const epochMinute = Math.floor(getEpochMs(request.time) / MINUTE_MS);
   const time = new Date(epochMinute * MINUTE_MS);
-  return feedReader.readBody({
+  const body = await feedReader.readBody({
     feedName: 'journey',
     cacheKey: `journeys:${from.id}:${to.id}:${timeType}:${epochMinute}`,
     locationId: from.id,
     fetchValue: (sendRequest) =>
       adapter.fetchJourneys({ from, to, time, timeType }, sendRequest),
   });
+  // A time outside the timetable is a logged error for the operator, whose
+  // import can be stale, and an empty result for the user.
+  return body.isErr() && body.error.code === 'unsupported_request'
+    ? ok(await encodeBody([]))
+    : body;
 }

@@ -1,8 +1,8 @@
 /** The operator's own MOTIS journey planning server, API version 6. */
 import { type Location, MAX_JOURNEY_OPTION_COUNT } from '@rightaway/contract';
-import { ok } from 'neverthrow';
+import { err } from 'neverthrow';
 
-import type { ApiResult } from '../../api-error';
+import { ApiError, type ApiResult } from '../../api-error';
 import type {
   FeedJourneyQuery,
   FeedRequest,
@@ -94,7 +94,14 @@ export async function createMotisAdapter({
       if (stopIds.some(Boolean) && isErrorResponse(response, UNKNOWN_STOP)) {
         response = await requestPlan([]);
       }
-      if (isErrorResponse(response, OUTSIDE_TIMETABLE)) return ok([]);
+      if (isErrorResponse(response, OUTSIDE_TIMETABLE)) {
+        return err(
+          new ApiError(
+            'unsupported_request',
+            'time is outside the timetable that MOTIS has loaded'
+          )
+        );
+      }
 
       return response
         .andThen((value) => parseJsonResponse(value, planSchema))

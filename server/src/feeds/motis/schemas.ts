@@ -1,12 +1,12 @@
 import { instantSchema } from '@rightaway/contract';
 import * as z from 'zod';
 
-/** The feed sends `""` for some absent values. */
-const optionalTextSchema = z.string().trim().min(1).optional().catch(undefined);
+import { optionalTextSchema, requiredTextSchema } from '../field-schemas';
+
 const optionalFlagSchema = z.boolean().nullish();
 
 const placeSchema = z.object({
-  name: z.string(),
+  name: requiredTextSchema,
   stopId: optionalTextSchema,
   parentId: optionalTextSchema,
   track: optionalTextSchema,
@@ -30,7 +30,7 @@ const feedLegSchema = z.object({
 });
 export type FeedLeg = z.infer<typeof feedLegSchema>;
 
-export const itinerarySchema = z.object({
+const itinerarySchema = z.object({
   transfers: z.int().nonnegative(),
   legs: z.array(feedLegSchema).min(1),
 });

@@ -9,6 +9,7 @@ import {
 import type { FeedTrainServiceQuery } from '../adapter.types';
 import { mapStationCall } from './map-rows';
 import {
+  CANCELLED,
   deriveCallTiming,
   isKnownTime,
   resolveEarlierTime,
@@ -20,17 +21,20 @@ interface ResolvedCall extends FeedCallingPoint {
   readonly scheduledMs: number;
 }
 
-/** Resolves each point's scheduled time from that of the point listed before. */
+/** `points` are in order of distance from the call at `anchorMs`. */
 function resolveCalls(
   points: readonly FeedCallingPoint[],
-  start: {
-    readonly scheduledMs: number;
-    readonly resolveTime: (clockTime: string, adjacentMs: number) => number;
+  {
+    anchorMs,
+    resolveTime,
+  }: {
+    readonly anchorMs: number;
+    readonly resolveTime: typeof resolveLaterTime;
   }
 ): ResolvedCall[] {
-  let { scheduledMs } = start;
+  let scheduledMs = anchorMs;
   return points.map((point) => {
-    scheduledMs = start.resolveTime(point.st, scheduledMs);
+    scheduledMs = resolveTime(point.st, anchorMs, scheduledMs);
     return { ...point, scheduledMs };
   });
 }
@@ -83,6 +87,16 @@ function deriveTrainPosition(
   };
 }
 
+function getCallTiming(call: ResolvedCall, generatedAtMs: number): Timing {
+  return deriveCallTiming(
+    { reported: call.at ?? call.et, isCancelled: call.isCancelled },
+    {
+      scheduledMs: call.scheduledMs,
+      pendingAtMs: call.at === undefined ? generatedAtMs : undefined,
+    }
+  );
+}
+
 export function mapService(
   details: ServiceDetails,
   query: FeedTrainServiceQuery
@@ -91,42 +105,37 @@ export function mapService(
   const { serviceId } = departure;
   const generatedAtMs = getEpochMs(details.generatedAt ?? now);
 
-  const getTiming = (call: ResolvedCall): Timing =>
-    deriveCallTiming(
-      { reported: call.at ?? call.et, isCancelled: call.isCancelled },
-      {
-        scheduledMs: call.scheduledMs,
-        pendingAtMs: call.at === undefined ? generatedAtMs : undefined,
-      }
-    );
   const mapCalls = (calls: readonly ResolvedCall[]): CallingPoint[] => {
     const lastReportIndex = findLastReportIndex(calls);
-    return calls.map((call, index) => ({
-      serviceId,
-      name: call.locationName,
-      code: call.crs,
-      ...getTiming(call),
-      passed: index <= lastReportIndex,
-    }));
+    return calls.map((call, index) => {
+      const passed = index <= lastReportIndex;
+      // An estimate that remains at a passed point is not its actual time.
+      const et = passed && call.et !== CANCELLED ? undefined : call.et;
+      return {
+        serviceId,
+        name: call.locationName,
+        code: call.crs,
+        ...getCallTiming({ ...call, et }, generatedAtMs),
+        passed,
+      };
+    });
   };
 
   const boardingCall = createBoardingCall(details, query);
-  const { scheduledMs } = boardingCall;
+  const anchorMs = boardingCall.scheduledMs;
   const previousCalls = resolveCalls(
     details.previousCallingPoints?.[0]?.callingPoint.toReversed() ?? [],
-    { scheduledMs, resolveTime: resolveEarlierTime }
+    { anchorMs, resolveTime: resolveEarlierTime }
   ).reverse();
   const [laterCalls = [], ...portions] = (details.subsequentCallingPoints ?? [])
     .filter((group, index) => index === 0 || !group.assocIsCancelled)
-    .map((group) =>
-      resolveCalls(group.callingPoint, {
-        scheduledMs,
-        resolveTime: resolveLaterTime,
-      })
+    .map(({ callingPoint }) =>
+      resolveCalls(callingPoint, { anchorMs, resolveTime: resolveLaterTime })
     );
   const calls = [...previousCalls, boardingCall, ...laterCalls];
+  const callingPoints = mapCalls(calls);
 
-  const timing = getTiming(boardingCall);
+  const timing = getCallTiming(boardingCall, generatedAtMs);
   const stationCall = mapStationCall(details, timing);
   return {
     mode: 'train',
@@ -141,7 +150,7 @@ export function mapService(
       ...timing,
       ...stationCall,
     },
-    callingPoints: mapCalls(calls),
+    callingPoints,
     boardingIndex: previousCalls.length,
     portions: portions
       .filter((portion) => portion.length > 0)
@@ -151,6 +160,9 @@ export function mapService(
       hasArrived: !timing.isCancelled && isKnownTime(details.ata),
     }),
     coachCount: details.length ?? details.formation?.coaches.length,
-    ...stationCall,
+    ...mapStationCall(details, {
+      ...timing,
+      isDelayed: callingPoints.some((point) => point.isDelayed),
+    }),
   };
 }

@@ -12,7 +12,7 @@ import {
 
 const ON_TIME = 'On time';
 const DELAYED = 'Delayed';
-const CANCELLED = 'Cancelled';
+export const CANCELLED = 'Cancelled';
 
 /** How early a train normally runs, and how long a departed one stays listed. */
 const TOLERANCE_MS = 5 * MINUTE_MS;
@@ -32,7 +32,7 @@ export interface FeedTimes {
 }
 
 function isClockTime(text: string | undefined): text is `${number}:${number}` {
-  return text !== ON_TIME && clockTimeSchema.safeParse(text).success;
+  return clockTimeSchema.safeParse(text).success;
 }
 
 /** Whether `reported` states a time, unlike "No report" or "Delayed". */
@@ -55,23 +55,27 @@ function resolveClockTime(
     : firstMs;
 }
 
-/** Resolves a time that comes before the instant `nextMs`. */
-export function resolveEarlierTime(clockTime: string, nextMs: number): number {
+/** Resolves a time before `anchorMs`. `nextMs` decides in the repeated hour. */
+export function resolveEarlierTime(
+  clockTime: string,
+  anchorMs: number,
+  nextMs = anchorMs
+): number {
   return resolveClockTime(clockTime, {
-    searchFromMs: nextMs + MAX_REORDERING_MS - DAY_MS,
-    notBeforeMs: nextMs - HOUR_MS,
+    searchFromMs: anchorMs + MAX_REORDERING_MS - DAY_MS,
+    notBeforeMs: nextMs - HOUR_MS + 1,
   });
 }
 
-/** Resolves a time that comes after the instant `previousMs`. */
+/** Resolves a time after `anchorMs`. `previousMs` decides in the repeated hour. */
 export function resolveLaterTime(
   clockTime: string,
-  previousMs: number,
-  notBeforeMs = previousMs
+  anchorMs: number,
+  previousMs = anchorMs
 ): number {
   return resolveClockTime(clockTime, {
-    searchFromMs: previousMs - MAX_REORDERING_MS,
-    notBeforeMs: Math.max(previousMs, notBeforeMs) - TOLERANCE_MS,
+    searchFromMs: anchorMs - MAX_REORDERING_MS,
+    notBeforeMs: Math.max(anchorMs, previousMs) - TOLERANCE_MS,
   });
 }
 

@@ -1,10 +1,14 @@
 import { clockTimeSchema, instantSchema } from '@rightaway/contract';
 import * as z from 'zod';
 
+import { optionalTextSchema, requiredTextSchema } from '../field-schemas';
+
+/** Far above the provider's cap of 150. It bounds the time spent on a response. */
+const MAX_ROW_COUNT = 2000;
+
 /** An unusable optional field counts as absent, so that its row still shows. */
-const optionalTextSchema = z.string().trim().min(1).optional().catch(undefined);
-const optionalFlagSchema = z.boolean().optional().catch(undefined);
-const nameSchema = z.string().trim().min(1);
+const lenientTextSchema = optionalTextSchema.catch(undefined);
+const lenientFlagSchema = z.boolean().optional().catch(undefined);
 
 /** A trailing `*` marks an unreliable time. */
 const timeTextSchema = z.string().transform((text) => text.replace(/\*$/, ''));
@@ -13,15 +17,15 @@ const scheduledTimeSchema = timeTextSchema.pipe(clockTimeSchema);
 /** `HH:mm`, "On time", "Delayed", "Cancelled" or "No report". */
 const reportedTimeSchema = timeTextSchema.optional().catch(undefined);
 
-const rowListSchema = z.array(z.unknown()).nullish();
+const rowListSchema = z.array(z.unknown()).max(MAX_ROW_COUNT).nullish();
 
 /** Rows are validated one by one with {@link rowSchema}. */
 export const stationBoardSchema = z.object({
   crs: z.string(),
   generatedAt: instantSchema.optional(),
-  filterLocationName: optionalTextSchema,
-  platformAvailable: optionalFlagSchema,
-  areServicesAvailable: optionalFlagSchema,
+  filterLocationName: lenientTextSchema,
+  platformAvailable: lenientFlagSchema,
+  areServicesAvailable: lenientFlagSchema,
   trainServices: rowListSchema,
   busServices: rowListSchema,
   ferryServices: rowListSchema,
@@ -36,11 +40,11 @@ const stationCallSchema = z.object({
   std: scheduledTimeSchema.nullish(),
   etd: reportedTimeSchema,
   sta: scheduledTimeSchema.optional().catch(undefined),
-  platform: optionalTextSchema,
-  operator: optionalTextSchema,
-  isCancelled: optionalFlagSchema,
-  cancelReason: optionalTextSchema,
-  delayReason: optionalTextSchema,
+  platform: lenientTextSchema,
+  operator: lenientTextSchema,
+  isCancelled: lenientFlagSchema,
+  cancelReason: lenientTextSchema,
+  delayReason: lenientTextSchema,
 });
 export type StationCall = z.infer<typeof stationCallSchema>;
 
@@ -49,23 +53,23 @@ export const rowSchema = stationCallSchema.extend({
   destination: z
     .array(
       z.object({
-        locationName: nameSchema,
-        via: optionalTextSchema,
-        assocIsCancelled: optionalFlagSchema,
+        locationName: requiredTextSchema,
+        via: lenientTextSchema,
+        assocIsCancelled: lenientFlagSchema,
       })
     )
     .min(1),
-  filterLocationCancelled: optionalFlagSchema,
+  filterLocationCancelled: lenientFlagSchema,
 });
 export type Row = z.infer<typeof rowSchema>;
 
 const feedCallingPointSchema = z.object({
-  locationName: nameSchema,
+  locationName: requiredTextSchema,
   crs: z.string().catch(''),
   st: scheduledTimeSchema,
   et: reportedTimeSchema,
   at: reportedTimeSchema,
-  isCancelled: optionalFlagSchema,
+  isCancelled: lenientFlagSchema,
 });
 export type FeedCallingPoint = z.infer<typeof feedCallingPointSchema>;
 
@@ -75,13 +79,15 @@ const callingPointGroupsSchema = z
       callingPoint: z
         .array(feedCallingPointSchema.optional().catch(undefined))
         .transform((points) => points.filter((point) => point !== undefined)),
-      assocIsCancelled: optionalFlagSchema,
+      assocIsCancelled: lenientFlagSchema,
     })
   )
   .nullish();
 
 export const serviceDetailsSchema = stationCallSchema
   .extend({
+    /** Only on the rows of a board with details. */
+    serviceID: z.string().optional(),
     generatedAt: instantSchema.optional(),
     atd: reportedTimeSchema,
     eta: reportedTimeSchema,

@@ -5,6 +5,8 @@ import { describeError } from '@rightaway/server/describe-error';
 import { ok } from 'neverthrow';
 
 import type { Recording, ReplayRecording } from './replay.types';
+import { replayBusRecording } from './replay-bus';
+import { replayFlightRecording } from './replay-flight';
 import { replayJourneyRecording } from './replay-journey';
 import { replayRailRecording } from './replay-rail';
 
@@ -13,6 +15,8 @@ const SOURCES_FILE_NAME = 'SOURCES.tsv';
 /** Keyed by subdirectory. */
 export const REPLAY_FUNCTIONS: Readonly<Record<string, ReplayRecording>> = {
   rail: replayRailRecording,
+  bus: replayBusRecording,
+  flight: replayFlightRecording,
   journey: replayJourneyRecording,
 };
 
@@ -35,7 +39,7 @@ function readRecordings(directory: string): Recording[] {
   return files
     .filter((file) => file !== sources)
     .map(({ fileName, body }) => {
-      const status = Number(/error[_-](\d{3})/.exec(fileName)?.[1] ?? 200);
+      const status = Number(/[_-]([45]\d\d)[_.-]/.exec(fileName)?.[1] ?? 200);
       return {
         fileName,
         body,

@@ -121,7 +121,8 @@ export function resolveRowTime(
       searchFromMs,
       notBeforeMs,
     });
-    searchFromMs = notBeforeMs = resolveEarlierTime(scheduled, expectedMs);
+    searchFromMs = resolveEarlierTime(scheduled, expectedMs + TOLERANCE_MS);
+    notBeforeMs = searchFromMs;
   } else if (reported !== ON_TIME) {
     notBeforeMs = windowStartMs - HOUR_MS;
     if (reported === DELAYED) {

@@ -21,6 +21,7 @@ const STATION_RADIUS_METRES = 200;
 const SEARCH_TIMEOUT_SECONDS = 7;
 
 const UNKNOWN_STOP = { status: 404, text: 'Could not find timetable location' };
+const UNKNOWN_DATASET = { status: 404, text: 'unknown feed id' };
 const OUTSIDE_TIMETABLE = { status: 400, text: 'outside of loaded timetable' };
 
 export interface MotisSettings {
@@ -72,8 +73,10 @@ export async function createMotisAdapter({
   datasetTag,
   stopsFile,
 }: MotisSettings): Promise<JourneyAdapter> {
-  const stopIdsByCode =
-    datasetTag && stopsFile ? await readStopIds(stopsFile) : undefined;
+  if (stopsFile && !datasetTag) {
+    throw new Error('JOURNEY_STOPS_FILE requires JOURNEY_DATASET_TAG');
+  }
+  const stopIdsByCode = stopsFile ? await readStopIds(stopsFile) : undefined;
 
   return {
     async fetchJourneys(query, sendRequest) {
@@ -93,6 +96,14 @@ export async function createMotisAdapter({
       let response = await requestPlan(stopIds);
       if (stopIds.some(Boolean) && isErrorResponse(response, UNKNOWN_STOP)) {
         response = await requestPlan([]);
+      }
+      if (isErrorResponse(response, UNKNOWN_DATASET)) {
+        return err(
+          new ApiError(
+            'feed_bad_response',
+            'MOTIS has no dataset with the configured JOURNEY_DATASET_TAG'
+          )
+        );
       }
       if (isErrorResponse(response, OUTSIDE_TIMETABLE)) {
         return err(

@@ -2,25 +2,18 @@ import { readFile } from 'node:fs/promises';
 
 import { parse } from 'csv-parse/sync';
 
+import { describeError } from '../../describe-error';
+
 const STATION_LOCATION_TYPE = '1';
 const CRS_PATTERN = /^[A-Z]{3}$/;
 
-/**
- * Reads a GTFS `stops.txt` and returns each station's `stop_id` by CRS code.
- * Throws if the file is unreadable or lists no such station.
- */
-export async function readStopIds(
-  stopsFile: string
-): Promise<Map<string, string>> {
-  const rows = parse<Partial<Record<string, string>>>(
-    await readFile(stopsFile),
-    {
-      bom: true,
-      columns: (names) => names.map((name) => name.toLowerCase()),
-      skipEmptyLines: true,
-      trim: true,
-    }
-  );
+function parseStopIds(bytes: Buffer): Map<string, string> {
+  const rows = parse<Partial<Record<string, string>>>(bytes, {
+    bom: true,
+    columns: (names) => names.map((name) => name.toLowerCase()),
+    skipEmptyLines: true,
+    trim: true,
+  });
   const stopIdsByCode = new Map<string, string>();
   for (const { stop_id: stopId, stop_code: code = '', ...row } of rows) {
     const isStation = row.location_type === STATION_LOCATION_TYPE;
@@ -30,8 +23,19 @@ export async function readStopIds(
   }
   if (stopIdsByCode.size === 0) {
     throw new Error(
-      `JOURNEY_STOPS_FILE ${stopsFile} has no row with a stop_id, a CRS stop_code and location_type 1`
+      'no row has a stop_id, a CRS stop_code and location_type 1'
     );
   }
   return stopIdsByCode;
+}
+
+/** Reads a GTFS `stops.txt` and returns each station's `stop_id` by CRS code. */
+export async function readStopIds(
+  stopsFile: string
+): Promise<Map<string, string>> {
+  try {
+    return parseStopIds(await readFile(stopsFile));
+  } catch (error) {
+    throw new Error(`Cannot use JOURNEY_STOPS_FILE: ${describeError(error)}`);
+  }
 }

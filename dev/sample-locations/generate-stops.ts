@@ -67,7 +67,7 @@ export function generateStops(cluster: StopCluster): Location[] {
       const letter = String.fromCharCode(65 + pairIndex * 2 + sideIndex);
       const code = codePrefix + letter;
       const hasLetter = pairIndex === 0 || parentLocality !== undefined;
-      const sideName = sideIndex === 0 ? 'Next to' : 'Opposite';
+      const sideName = sideIndex === 0 ? 'Adjacent' : 'Opposite';
       return createLocation({
         mode: 'bus',
         code,

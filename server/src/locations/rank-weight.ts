@@ -2,8 +2,6 @@
  * The rank weight of a station or an airport is its annual passenger count. The
  * small weights of bus stops only order bus stops among themselves.
  */
-export const BUS_STATION_RANK_WEIGHT = 2;
-export const LETTERED_STOP_RANK_WEIGHT = 1;
 
 const MEDIAN_STATION_PASSENGER_COUNT = 230_000;
 const PRINCIPAL_STATION_PASSENGER_COUNT = 25_000_000;
@@ -40,4 +38,15 @@ export function estimateAirportRankWeight(code: string, type: string): number {
     AIRPORT_PASSENGER_COUNTS.get(type) ??
     SMALL_AIRPORT_PASSENGER_COUNT
   );
+}
+
+/** Bus station bays, then lettered stops, then other urban stops. */
+export function getStopRankWeight(stop: {
+  readonly isInBusStation: boolean;
+  readonly indicator: string | undefined;
+  readonly parentLocality: string | undefined;
+}): number | undefined {
+  if (stop.isInBusStation) return 3;
+  if (/^(Stop|Stand|Stance) /.test(stop.indicator ?? '')) return 2;
+  return stop.parentLocality === undefined ? undefined : 1;
 }

@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+
 import type { Location } from '@rightaway/contract';
 import { type RawBuilder, sql } from 'kysely';
 
@@ -25,6 +27,18 @@ export interface ChangeCounts {
   readonly duplicateCount: number;
 }
 
+/** A file that lacks this many rows is more likely partial than current. */
+export function assertRemovalLimit(
+  removedCount: number,
+  previousCount: number
+): void {
+  if (removedCount * 100 > previousCount * MAX_REMOVED_PERCENT) {
+    throw new Error(
+      `the file would remove ${removedCount} of ${previousCount} stored rows, which is over ${MAX_REMOVED_PERCENT}%; if it is complete, add --allow-mass-removal`
+    );
+  }
+}
+
 async function executeStatement(
   transaction: Database,
   statement: RawBuilder<unknown>
@@ -47,7 +61,11 @@ async function stageLocations(
 
   let inputCount = 0;
   let rowCount = 0;
-  for await (const batch of batches) {
+  // The stream parses the next batch while PostgreSQL inserts this one.
+  const prefetchedBatches: typeof batches = Readable.from(batches, {
+    highWaterMark: 2,
+  });
+  for await (const batch of prefetchedBatches) {
     inputCount += batch.length;
     // JSON holds no raw line feed, and joining avoids escaping every quote.
     const bodies = batch.map((location) => JSON.stringify(location)).join('\n');
@@ -129,15 +147,9 @@ export async function replaceSource(
     .where('source', '=', source)
     .returning('is_sample')
     .executeTakeFirst();
-  const previousCount = stagedCounts.rowCount - addedCount + removedCount;
-  if (
-    removedCount * 100 > previousCount * MAX_REMOVED_PERCENT &&
-    !previousImport?.is_sample &&
-    !replacement.allowMassRemoval
-  ) {
-    throw new Error(
-      `the file would remove ${removedCount} of ${previousCount} locations, which is over ${MAX_REMOVED_PERCENT}%; if the file is complete, add --allow-mass-removal`
-    );
+  if (!previousImport?.is_sample && !replacement.allowMassRemoval) {
+    const previousCount = stagedCounts.rowCount - addedCount + removedCount;
+    assertRemovalLimit(removedCount, previousCount);
   }
   await transaction
     .insertInto('location_sources')

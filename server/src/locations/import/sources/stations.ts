@@ -1,0 +1,45 @@
+import { estimateStationRankWeight } from '../../rank-weight';
+import { defineTableFormat } from '../csv/read-table';
+import { parseDecimal, parseGroupedNumber, parseLocation } from './parse-cells';
+
+const CRS_CODE = /^[A-Z]{3}$/;
+const MAX_PASSENGER_COUNT = 1_000_000_000;
+
+export const stationsFormat = defineTableFormat({
+  columns: {
+    code: ['crsCode', 'crs'],
+    name: ['stationName', 'name'],
+    lat: ['lat', 'latitude'],
+    lon: ['long', 'longitude', 'lon'],
+  },
+  parseRow: (getCell) => {
+    const code = getCell('code').toUpperCase();
+    if (!CRS_CODE.test(code)) return 'invalid code';
+    return parseLocation({
+      mode: 'train',
+      code,
+      name: getCell('name'),
+      lat: parseDecimal(getCell('lat')),
+      lon: parseDecimal(getCell('lon')),
+      rankWeight: estimateStationRankWeight(code),
+    });
+  },
+});
+
+/** The Office of Rail and Road's table 1410. */
+export const stationUsageFormat = defineTableFormat({
+  columns: {
+    code: ['Three Letter Code (TLC)', 'TLC', 'crsCode'],
+    passengerCount: ['Entries and exits: All tickets', 'Entries and exits'],
+  },
+  parseRow: (getCell) => {
+    const code = getCell('code').toUpperCase();
+    if (!CRS_CODE.test(code)) return 'invalid code';
+    const countText = getCell('passengerCount');
+    if (!/\d/.test(countText)) return 'no passenger count';
+    const count = Math.round(parseGroupedNumber(countText));
+    return count >= 0 && count <= MAX_PASSENGER_COUNT
+      ? { code, passenger_count: count }
+      : 'invalid passenger count';
+  },
+});

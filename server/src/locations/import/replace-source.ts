@@ -47,6 +47,11 @@ async function executeStatement(
   return Number(numAffectedRows);
 }
 
+/** Binds single-line values as one text, since pg escapes arrays slowly. */
+function toRows(values: readonly (string | number)[]): RawBuilder<string> {
+  return sql`unnest(string_to_array(${values.join('\n')}, chr(10)))`;
+}
+
 async function stageLocations(
   transaction: Database,
   batches: SourceReplacement['batches']
@@ -67,20 +72,17 @@ async function stageLocations(
   });
   for await (const batch of prefetchedBatches) {
     inputCount += batch.length;
-    // JSON holds no raw line feed, and joining avoids escaping every quote.
-    const bodies = batch.map((location) => JSON.stringify(location)).join('\n');
     rowCount += await executeStatement(
       transaction,
       sql`
         INSERT INTO staged_locations
-        SELECT * FROM unnest(
-          ${batch.map(({ id }) => id)}::text[],
-          ${batch.map(({ mode }) => mode)}::text[],
-          ${batch.map(({ lat }) => lat)}::float8[],
-          ${batch.map(({ lon }) => lon)}::float8[],
-          ${batch.map(({ lat }) => getLatitudeBand(lat))}::smallint[],
-          string_to_array(${bodies}, chr(10))
-        )
+        SELECT
+          ${toRows(batch.map(({ id }) => id))},
+          ${toRows(batch.map(({ mode }) => mode))},
+          ${toRows(batch.map(({ lat }) => lat))}::float8,
+          ${toRows(batch.map(({ lon }) => lon))}::float8,
+          ${toRows(batch.map(({ lat }) => getLatitudeBand(lat)))}::smallint,
+          ${toRows(batch.map((location) => JSON.stringify(location)))}
         ON CONFLICT DO NOTHING
       `
     );

@@ -4,7 +4,7 @@ import { createGunzip } from 'node:zlib';
 
 import { describeError } from '../../../describe-error';
 
-const CHUNK_BYTE_COUNT = 256 * 1024;
+const CHUNK_BYTE_COUNT = 64 * 1024;
 /** A control character, so no text file starts with it. */
 const GZIP_FIRST_BYTE = 0x1f;
 

@@ -30,7 +30,9 @@ function printReport(report: FileReport): void {
     `${report.kind}: ${report.rowCount} rows (${report.addedCount} added, ${report.changedCount} changed, ${report.removedCount} removed)`
   );
   for (const [reason, { count, firstRowNumber }] of report.skippedRows) {
-    console.log(`  ${count} skipped: ${reason} (first in row ${firstRowNumber})`);
+    console.log(
+      `  ${count} skipped: ${reason} (first in row ${firstRowNumber})`
+    );
   }
   if (report.duplicateCount > 0) {
     console.log(`  ${report.duplicateCount} skipped: duplicate code`);

@@ -1,16 +1,19 @@
 /**
- * Child process of `exportLocationIndex`. Its argument is the index metadata as
- * JSON. It reads lines of comma-separated locations from standard input, and
- * writes the binary index to standard output.
+ * Child process of `exportLocationIndex`. Standard input holds lines of JSON:
+ * the index metadata, then arrays of locations. Standard output gets the index.
  */
 import { createInterface } from 'node:readline';
 
 import type { Location } from '@rightaway/contract';
-import { encodeLocationIndex } from '@rightaway/location-index';
+import {
+  encodeLocationIndex,
+  type IndexMetadata,
+} from '@rightaway/location-index';
 
-const [metadataJson = ''] = process.argv.slice(2);
+let metadata: IndexMetadata | undefined;
 const locations: Location[] = [];
 for await (const line of createInterface({ input: process.stdin })) {
-  locations.push(...JSON.parse(`[${line}]`));
+  if (metadata) locations.push(...JSON.parse(line));
+  else metadata = JSON.parse(line);
 }
-process.stdout.write(encodeLocationIndex(locations, JSON.parse(metadataJson)));
+if (metadata) process.stdout.write(encodeLocationIndex(locations, metadata));

@@ -5,6 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { fileURLToPath } from 'node:url';
 
+import { ApiError } from '../api-error';
 import type { Database } from '../database/database';
 import { readConsistently, readLocationPages } from './read-dataset';
 
@@ -27,28 +28,30 @@ function getEncoderArguments(): string[] {
 export async function exportLocationIndex(
   database: Database
 ): Promise<Uint8Array> {
-  return readConsistently(database, async (transaction, metadata) => {
-    const encoder = spawn(
-      process.execPath,
-      [...getEncoderArguments(), JSON.stringify(metadata)],
-      { stdio: ['pipe', 'pipe', 'inherit'] }
-    );
-    try {
-      const [indexBytes, [exitCode, signal]] = await Promise.all([
-        buffer(encoder.stdout),
-        once(encoder, 'close'),
-        pipeline(async function* () {
-          for await (const page of readLocationPages(transaction)) {
-            yield `${page}\n`;
-          }
-        }, encoder.stdin),
-      ]);
-      if (exitCode !== 0) {
-        throw new Error(`The index encoder exited with ${exitCode ?? signal}`);
-      }
-      return indexBytes;
-    } finally {
-      encoder.kill();
-    }
+  const encoder = spawn(process.execPath, getEncoderArguments(), {
+    stdio: ['pipe', 'pipe', 'inherit'],
   });
+  try {
+    const [indexBytes, [exitCode, signal]] = await Promise.all([
+      buffer(encoder.stdout),
+      once(encoder, 'close'),
+      readConsistently(database, (transaction, metadata) =>
+        pipeline(async function* () {
+          yield `${JSON.stringify(metadata)}\n`;
+          for await (const page of readLocationPages(transaction)) {
+            yield `[${page}]\n`;
+          }
+        }, encoder.stdin)
+      ),
+    ]);
+    if (exitCode !== 0) {
+      throw new ApiError(
+        'internal_error',
+        `The index encoder exited with ${exitCode ?? signal}`
+      );
+    }
+    return indexBytes;
+  } finally {
+    encoder.kill();
+  }
 }

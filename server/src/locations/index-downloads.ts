@@ -3,6 +3,8 @@ import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 
+import { SECOND_MS } from '@rightaway/contract';
+import { timeout, TimeoutStrategy } from 'cockatiel';
 import { LRUCache } from 'lru-cache';
 
 import type { Database } from '../database/database';
@@ -15,6 +17,7 @@ import {
 import { readConsistently, readIndexMetadata } from './read-dataset';
 
 const MAX_CACHED_DOWNLOADS = 64;
+const VERSION_TIMEOUT_MS = 8 * SECOND_MS;
 
 export interface IndexDownload {
   readonly version: string;
@@ -45,10 +48,16 @@ export function createIndexDownloads(database: Database): IndexDownloads {
     ignoreFetchAbort: true,
     fetchMethod: (_key, _staleBytes, { context: buildBody }) => buildBody(),
   });
+  const versionTimeout = timeout(
+    VERSION_TIMEOUT_MS,
+    TimeoutStrategy.Aggressive
+  );
   let cachedVersion = '';
 
   async function readVersion(): Promise<string> {
-    const { version } = await readIndexMetadata(database);
+    const { version } = await versionTimeout.execute(() =>
+      readIndexMetadata(database)
+    );
     if (version !== cachedVersion) cache.clear();
     cachedVersion = version;
     return version;

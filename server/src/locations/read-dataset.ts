@@ -1,3 +1,4 @@
+import type { Location } from '@rightaway/contract';
 import type { IndexMetadata } from '@rightaway/location-index';
 import { sql } from 'kysely';
 
@@ -36,6 +37,16 @@ export async function readIndexMetadata(
     importedAt: dataset.changed_at.toISOString(),
     isSample: dataset.is_sample,
   };
+}
+
+/** Returns every stored location, in id order. */
+export async function listLocations(database: Database): Promise<Location[]> {
+  const rows = await database
+    .selectFrom('locations')
+    .select('body')
+    .orderBy('id')
+    .execute();
+  return rows.map(({ body }) => body);
 }
 
 /** Yields comma-separated JSON of the locations changed after `sinceSequence`. */

@@ -1,11 +1,11 @@
 import { createGunzip } from 'node:zlib';
 
 import {
+  apiErrorSchema,
   locationChangesQuerySchema,
   locationChangesSchema,
 } from '@rightaway/contract';
 import type { FastifyInstance, FastifyReply } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import Negotiator from 'negotiator';
 
 import type { Database } from '../database/database';
@@ -47,21 +47,20 @@ export function registerLocationsRoutes(
 ): void {
   const downloads = createIndexDownloads(database);
 
-  server.withTypeProvider<ZodTypeProvider>().get(
+  server.get<{ Querystring: { since?: string } }>(
     '/locations/index',
     {
       schema: {
         summary: 'Location changes after a version, or the whole index',
         querystring: locationChangesQuerySchema,
-        response: { 200: locationChangesSchema },
+        response: { 200: locationChangesSchema, default: apiErrorSchema },
       },
     },
-    async (request, reply) => {
-      await sendDownload(reply, {
+    (request, reply) =>
+      sendDownload(reply, {
         contentType: 'application/json; charset=utf-8',
         download: downloads.getChanges(request.query.since),
-      });
-    }
+      })
   );
 
   server.get(

@@ -1,6 +1,10 @@
-import { locationListSchema, nearbyQuerySchema } from '@rightaway/contract';
-import type { FastifyInstance, FastifyReply } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import {
+  apiErrorSchema,
+  locationListSchema,
+  type NearbyQuery,
+  nearbyQuerySchema,
+} from '@rightaway/contract';
+import type { FastifyInstance } from 'fastify';
 
 import type { Database } from '../database/database';
 import { readNearbyStopsJson } from '../locations/nearby-stops';
@@ -10,23 +14,20 @@ export function registerNearbyRoute(
   server: FastifyInstance,
   { database }: { readonly database: Database }
 ): void {
-  server.withTypeProvider<ZodTypeProvider>().get(
+  // Without the type provider, since the stored JSON is sent as it is.
+  server.get<{ Querystring: NearbyQuery }>(
     '/nearby',
     {
       schema: {
         summary: 'Bus stops within a radius, nearest first',
         querystring: nearbyQuerySchema,
-        response: { 200: locationListSchema },
+        response: { 200: locationListSchema, default: apiErrorSchema },
       },
     },
-    async (request, reply: FastifyReply) => {
+    async (request, reply) => {
       const json = await runQuery(readNearbyStopsJson(database, request.query));
       if (json.isErr()) throw json.error;
-      // The URL holds the user's position, so no cache may keep it.
-      return reply
-        .header('cache-control', 'no-store')
-        .type('application/json; charset=utf-8')
-        .send(json.value);
+      return reply.type('application/json; charset=utf-8').send(json.value);
     }
   );
 }

@@ -13,8 +13,7 @@ export interface SourceReplacement {
   readonly source: LocationSource;
   /** Every location of the source. The first one with each id is kept. */
   readonly batches:
-    | AsyncIterable<readonly Location[]>
-    | Iterable<readonly Location[]>;
+    AsyncIterable<readonly Location[]> | Iterable<readonly Location[]>;
   readonly isSample?: boolean;
   readonly allowMassRemoval?: boolean;
 }

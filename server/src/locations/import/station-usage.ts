@@ -48,7 +48,11 @@ export async function rankStoredStations({
 }: DatasetUpdate): Promise<void> {
   const rows = await transaction
     .selectFrom('locations')
-    .innerJoin('location_sources', 'location_sources.source', 'locations.source')
+    .innerJoin(
+      'location_sources',
+      'location_sources.source',
+      'locations.source'
+    )
     .select(['body', 'is_sample'])
     .where('locations.source', '=', 'stations')
     .execute();

@@ -3,16 +3,7 @@ import type { Location } from '@rightaway/contract';
 import type { Database } from '../../database/database';
 import { updateDataset } from '../import/update-dataset';
 import { getLocationSource, LOCATION_SOURCES } from '../location-source';
-
-/** Returns every stored location, in id order. */
-export async function listLocations(database: Database): Promise<Location[]> {
-  const rows = await database
-    .selectFrom('locations')
-    .select('body')
-    .orderBy('id')
-    .execute();
-  return rows.map(({ body }) => body);
-}
+import { listLocations } from '../read-dataset';
 
 /** Makes `locations` the whole dataset, as one new version. */
 export async function replaceLocations(

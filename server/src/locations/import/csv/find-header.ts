@@ -57,7 +57,10 @@ export function findHeader(
     );
 
   const missingNames = Object.entries(columns)
-    .filter(([column]) => !optionalColumns.includes(column) && !cellIndexes.has(column))
+    .filter(
+      ([column]) =>
+        !optionalColumns.includes(column) && !cellIndexes.has(column)
+    )
     .map(([, names]) => names[0]);
   if (missingNames.length > 0) {
     throw new Error(`the header is missing column ${missingNames.join(', ')}`);

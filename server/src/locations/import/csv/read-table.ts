@@ -7,8 +7,10 @@ const HEADER_SEARCH_LENGTH = 32 * 1024;
 /** Completes "N rows skipped: ...". Starts with "invalid" for a faulty row. */
 export type SkipReason = string;
 
-export interface TableFormat<Item, Column extends string = string>
-  extends HeaderFormat<Column> {
+export interface TableFormat<
+  Item,
+  Column extends string = string,
+> extends HeaderFormat<Column> {
   /** `getCell` returns trimmed text. Throwing refuses the whole file. */
   parseRow(getCell: (column: Column) => string): Item | SkipReason;
 }

@@ -38,7 +38,9 @@ export const airportsFormat = defineTableFormat({
       lat: parseDecimal(getCell('lat')),
       lon: parseDecimal(getCell('lon')),
       locality: normalizeText(town),
-      parentLocality: ISLAND_GROUP.test(region) ? normalizeText(region) : undefined,
+      parentLocality: ISLAND_GROUP.test(region)
+        ? normalizeText(region)
+        : undefined,
       aliases: aliases.length > 0 ? aliases : undefined,
       rankWeight: estimateAirportRankWeight(
         code,

@@ -30,9 +30,11 @@ const ABBREVIATION = new RegExp(
 );
 
 /** "->N", "->N1", "N-bound", "North East Bound" and "nb". */
-const DIRECTION = /^(?:-+> ?([nsew]{1,2})\d*|([a-z -]+?)[ -]*bound|([nsew])\/?b)$/;
+const DIRECTION =
+  /^(?:-+> ?([nsew]{1,2})\d*|([a-z -]+?)[ -]*bound|([nsew])\/?b)$/;
 /** Adds nothing to the stop's name: a filler word, or an asset number. */
-const UNINFORMATIVE = /^(at|on|del|n\/a|(bus )?stop|stand|stance|bay|\d{4,}|\W*)$/;
+const UNINFORMATIVE =
+  /^(at|on|del|n\/a|(bus )?stop|stand|stance|bay|\d{4,}|\W*)$/;
 const LABELLED_STOP = /^(stop|stand|stance|bay|gate) (\w{1,2}|\w+\d\w*)$/i;
 const BARE_LABEL = /^([A-Z]{1,2}\d{0,3}|\d+[A-Za-z]?|[a-z]\d*)$/;
 

@@ -1,6 +1,9 @@
 import { instantSchema } from '@rightaway/contract';
 import * as z from 'zod';
 
+/** Bounds the time for which validation blocks the event loop. */
+export const MAX_ROW_COUNT = 5000;
+
 /** Replaces each run of whitespace and control characters with one space. */
 const singleLineSchema = z
   .string()
@@ -26,7 +29,10 @@ export const optionalDateSchema = optionalTextSchema.pipe(
 export function createRowListSchema<Row>(
   rowSchema: z.ZodType<Row>
 ): z.ZodType<(Row | 'malformed')[]> {
-  return z.array(
-    z.unknown().transform((row) => rowSchema.safeParse(row).data ?? 'malformed')
-  );
+  return z
+    .array(z.unknown())
+    .max(MAX_ROW_COUNT)
+    .transform((rows) =>
+      rows.map((row) => rowSchema.safeParse(row).data ?? 'malformed')
+    );
 }

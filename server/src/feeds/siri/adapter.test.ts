@@ -119,6 +119,12 @@ describe('the response', () => {
     expect(error.code).toBe('feed_bad_response');
   });
 
+  it('is refused above a million characters', async () => {
+    const body = createDelivery(visit).body.padEnd(1_000_001);
+    const error = await siri.fetchError({ status: 200, body });
+    expect(error.message).toContain('exceeds 1000000 characters');
+  });
+
   it('reports an exhausted quota', async () => {
     const ErrorCondition = {
       AccessNotAllowedError: { ErrorText: 'Usage limits are exceeded' },

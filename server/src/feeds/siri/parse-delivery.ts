@@ -12,6 +12,8 @@ import {
 
 type SiriRows = (SiriJourney | 'malformed')[];
 
+/** Four times the size of a full board. Parsing blocks the event loop. */
+const MAX_XML_LENGTH = 1_000_000;
 const DECLARATION_PATTERN = /<!(DOCTYPE|ENTITY)/i;
 const QUOTA_ERROR_PATTERN = /usage limits|AllowedResourceUsageExceededError/i;
 
@@ -24,21 +26,23 @@ const xmlParser = new XMLParser({
   isArray: (tagName) => tagName === 'MonitoredStopVisit',
 });
 
+function createResponseError(problem: string): ApiError {
+  return new ApiError('feed_bad_response', `Provider response ${problem}`);
+}
+
 const parseWellFormedXml = fromThrowable(
   // Without validation, a truncated body would parse as a shorter board.
   (xml: string): unknown => xmlParser.parse(xml, true),
   // The parser's error quotes the body, which can hold a key, so it is dropped.
-  () => new ApiError('feed_bad_response', 'Provider response is not valid XML')
+  () => createResponseError('is not valid XML')
 );
 
 function parseXml(xml: string): ApiResult<unknown> {
+  if (xml.length > MAX_XML_LENGTH) {
+    return err(createResponseError(`exceeds ${MAX_XML_LENGTH} characters`));
+  }
   return DECLARATION_PATTERN.test(xml)
-    ? err(
-        new ApiError(
-          'feed_bad_response',
-          'Provider response has a document type or entity declaration'
-        )
-      )
+    ? err(createResponseError('has a document type or entity declaration'))
     : parseWellFormedXml(xml);
 }
 
@@ -51,12 +55,7 @@ function extractRows({ Siri }: SiriDocument): ApiResult<SiriRows> {
     );
   return isSuccess
     ? ok(delivery.MonitoredStopVisit)
-    : err(
-        new ApiError(
-          'feed_bad_response',
-          'Provider response has no successful StopMonitoringDelivery'
-        )
-      );
+    : err(createResponseError('has no successful StopMonitoringDelivery'));
 }
 
 /** No error holds the provider's `ErrorText`, which repeats the credentials. */

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 
+import { MAX_ROW_COUNT } from '../field-schemas';
 import {
   createAdapterHarness,
   createJsonResponse,
@@ -134,6 +135,14 @@ it.each([
     });
   }
 );
+
+it('refuses a response above the row limit', async () => {
+  const predictions = Array(MAX_ROW_COUNT + 1).fill(
+    createPrediction('22:32:00')
+  );
+  const error = await tfl.fetchError(createJsonResponse(predictions));
+  expect(error.code).toBe('feed_bad_response');
+});
 
 it('gives a valid board or a feed error after any mutation', async () => {
   const response = createJsonResponse([

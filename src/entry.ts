@@ -1,0 +1,2 @@
+import './core/configure-zod';
+import 'expo-router/entry';

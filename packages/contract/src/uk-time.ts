@@ -34,6 +34,14 @@ export function getUkOffsetMinutes(instant: Instant): number {
   return offsetMinutes;
 }
 
+/** Whether clocks in the IANA `timeZone` show UK time at `instant`. */
+export function hasUkOffset(timeZone: string, instant: Date): boolean {
+  return (
+    timeZone === UK_TIME_ZONE ||
+    tzOffset(timeZone, instant) === getUkOffsetMinutes(instant)
+  );
+}
+
 /** Returns a Date whose UTC fields hold the UK local date and time. */
 function shiftToUkLocal(instant: Instant): Date {
   const epochMs = getEpochMs(instant);

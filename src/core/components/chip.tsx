@@ -8,7 +8,8 @@ import { useAppTheme } from '../theme/theme-context';
 import { AppIcon } from './app-icon';
 import { Touchable, type TouchableProps } from './touchable';
 
-interface ChipProps extends Pick<TouchableProps, 'onPress' | 'aria-label'> {
+interface ChipProps extends Pick<TouchableProps, 'aria-label'> {
+  readonly onPress: () => void;
   readonly label: string;
   readonly role: 'radio' | 'checkbox' | 'button';
   readonly isSelected: boolean;
@@ -28,12 +29,23 @@ export function Chip({
 }: ChipProps): ReactNode {
   const { colors } = useAppTheme();
   const color = isSelected ? 'inverseText' : 'text';
+
+  /** react-native-web activates only buttons with the Space key. */
+  function handleKeyUp({
+    nativeEvent,
+  }: {
+    nativeEvent: { key: string };
+  }): void {
+    if (nativeEvent.key === ' ') touchableProps.onPress();
+  }
+
   return (
     <Touchable
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
       {...touchableProps}
+      {...(role !== 'button' && { onKeyUp: handleKeyUp })}
       style={styles.target}
     >
       <View aria-hidden style={styles.content}>

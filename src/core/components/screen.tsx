@@ -29,6 +29,19 @@ export function ScreenContainer({
   );
 }
 
+export function HeaderBar({
+  children,
+}: {
+  readonly children: ReactNode;
+}): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <View style={[styles.headerBorder, { borderColor: colors.divider }]}>
+      <View style={[styles.column, styles.header]}>{children}</View>
+    </View>
+  );
+}
+
 interface ScreenProps {
   readonly title: string;
   /** A control at the end of the header. */
@@ -44,27 +57,24 @@ export function Screen({
   onBack = navigateBack,
   children,
 }: ScreenProps): ReactNode {
-  const { colors } = useAppTheme();
   return (
     <ScreenContainer>
-      <View style={[styles.headerBorder, { borderColor: colors.divider }]}>
-        <View style={[styles.column, styles.header]}>
-          <IconButton
-            icon={ChevronLeft}
-            label={strings.common.back}
-            onPress={onBack}
-          />
-          <AppText
-            variant="title"
-            headingLevel={1}
-            numberOfLines={2}
-            style={styles.fill}
-          >
-            {title}
-          </AppText>
-          {action}
-        </View>
-      </View>
+      <HeaderBar>
+        <IconButton
+          icon={ChevronLeft}
+          label={strings.common.back}
+          onPress={onBack}
+        />
+        <AppText
+          variant="title"
+          headingLevel={1}
+          numberOfLines={2}
+          style={styles.fill}
+        >
+          {title}
+        </AppText>
+        {action}
+      </HeaderBar>
       <View style={[styles.column, styles.fill]}>{children}</View>
     </ScreenContainer>
   );

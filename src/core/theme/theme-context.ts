@@ -21,3 +21,9 @@ export function useColumnCount(): number {
     ? 1
     : Math.floor(width / LAYOUT.boardMinWidth);
 }
+
+/** Returns the width of one column, in points of unscaled text. */
+export function useTextWidth(): number {
+  const columnWidth = useWindowDimensions().width / useColumnCount();
+  return Math.min(columnWidth, LAYOUT.contentMaxWidth) / useTextScale();
+}

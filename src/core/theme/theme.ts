@@ -81,7 +81,9 @@ export type TextVariant =
   | 'clock'
   | 'figure'
   | 'title'
+  | 'rowTitle'
   | 'headline'
+  | 'bodyBold'
   | 'body'
   | 'detail'
   | 'detailBold'
@@ -120,7 +122,9 @@ export function createTheme(name: ThemeName, textSize: TextSize): Theme {
       clock: createTypeStyle(dotMatrix, 27),
       figure: createTypeStyle(bold, 25),
       title: createTypeStyle(bold, 20),
+      rowTitle: createTypeStyle(bold, 19),
       headline: createTypeStyle(bold, 18),
+      bodyBold: createTypeStyle(bold, 17),
       body: createTypeStyle(regular, 17),
       detail: createTypeStyle(regular, 15),
       detailBold: createTypeStyle(bold, 15),

@@ -15,6 +15,8 @@ export const errors = {
   storageReadFailed: 'Couldn’t read what’s saved on this device.',
   storageWriteFailed:
     'Couldn’t save that. Check that your device has free space.',
+  cacheWriteFailed:
+    'Couldn’t keep this board for offline use. Check that your device has free space.',
   storageUnreadable: 'Some saved data was damaged. A copy of it has been kept.',
   alreadySaved: 'Already saved',
   savedStopLimit: 'You can save up to 20 stops. Delete one in Edit first.',

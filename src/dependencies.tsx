@@ -14,6 +14,16 @@ import {
 } from '@/core/core-dependencies';
 import type { PersistentStore } from '@/core/storage/persistent-store';
 import { createStorageEntry } from '@/core/storage/storage-entry';
+import { createBoardCache } from '@/features/boards/data/board-cache';
+import { createDepartureRepository } from '@/features/boards/data/departure-repository';
+import {
+  type BoardStores,
+  createBoardStores,
+} from '@/features/boards/presentation/stores/board-stores';
+import {
+  createServiceStores,
+  type ServiceStores,
+} from '@/features/boards/presentation/stores/service-stores';
 import { createJourneysDependencies } from '@/features/journeys/dependencies';
 import { createLocationsDependencies } from '@/features/locations/dependencies';
 import { createNearbyDependencies } from '@/features/nearby/dependencies';
@@ -36,6 +46,8 @@ export type Dependencies = CoreDependencies &
   ReturnType<typeof createLocationsDependencies> &
   ReturnType<typeof createNearbyDependencies> &
   ReturnType<typeof createJourneysDependencies> & {
+    readonly boardStores: BoardStores;
+    readonly serviceStores: ServiceStores;
     readonly currentPageStore: CurrentPageStore;
     readonly savedStopsStore: SavedStopsStore;
     readonly settingsStore: PersistentStore<Settings>;
@@ -58,8 +70,16 @@ export function createDependencies(environment: Environment): Dependencies {
     currentPageStore,
     clock,
   });
+  const repository = createDepartureRepository(core.apiClient);
+  const cache = createBoardCache({
+    storage,
+    isSavedBoard: savedStopsStore.isSavedBoard,
+    reportError: core.toastStore.showError,
+  });
   return {
     ...core,
+    boardStores: createBoardStores({ repository, cache, clock }),
+    serviceStores: createServiceStores({ repository, clock }),
     ...locations,
     ...createNearbyDependencies({ ...core, ...locations }),
     ...createJourneysDependencies(core),

@@ -4,7 +4,11 @@ import { ok } from 'neverthrow';
 import type { AppResult } from '@/core/errors/app-error';
 import type { PersistentStore } from '@/core/storage/persistent-store';
 import type { Clock } from '@/core/time/clock';
-import type { BoardFilter } from '@/features/boards/domain/board-filter';
+import {
+  type BoardFilter,
+  getCallingPointCode,
+} from '@/features/boards/domain/board-filter';
+import { getBoardKey } from '@/features/boards/domain/repositories';
 
 import {
   createSavedStop,
@@ -19,6 +23,8 @@ type Update = Promise<AppResult<SavedStopList>>;
 
 /** Each action shows its own refusal or storage failure to the user. */
 export interface SavedStopsStore extends PersistentStore<SavedStopList> {
+  /** True for every board until the stops have been read, so that none is evicted. */
+  readonly isSavedBoard: (boardKey: string) => boolean;
   /** Appends a stop and makes it the current page. */
   readonly saveLocation: (location: Location, filter?: BoardFilter) => Update;
   /** Deleting the current page selects the previous one. */
@@ -57,6 +63,20 @@ export function createSavedStopsStore({
 
   return {
     ...store,
+    isSavedBoard(boardKey) {
+      const { status, value: stops } = store.getState();
+      return (
+        status !== 'ready' ||
+        stops.some(
+          ({ locationId, filter }) =>
+            boardKey ===
+            getBoardKey({
+              locationId,
+              callingPointCode: getCallingPointCode(filter),
+            })
+        )
+      );
+    },
     async saveLocation(location, filter) {
       const stop = createSavedStop(location, { filter, now: clock.getNow() });
       return (await insertStop(stop)).andTee(() =>

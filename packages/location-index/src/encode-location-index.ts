@@ -3,12 +3,17 @@ import {
   type Location,
   type LocationChanges,
 } from '@rightaway/contract';
+import type { ResultAsync } from 'neverthrow';
 
+import type { Columns } from './format/columns';
 import { type FileProperties, writeIndexFile } from './format/index-file';
+import type { IndexFormatError } from './format/index-format-error';
 import { compareRank } from './format/ordering';
 import { encodeRowTable } from './format/row-table';
+import { listSearchEntries } from './format/search-entries';
 import { encodeTermTable } from './format/term-table';
 import type { IndexMetadata } from './location-index.types';
+import { runTask, runTaskInSlices, type Task } from './run-task';
 
 function assertEncodable(locations: readonly Location[]): void {
   const ids = new Set<string>();
@@ -28,17 +33,24 @@ function assertEncodable(locations: readonly Location[]): void {
   }
 }
 
-function encodeFile(
+function* encodeFile(
   locations: Iterable<Location>,
   properties: FileProperties
-): Uint8Array<ArrayBuffer> {
+): Task<Uint8Array<ArrayBuffer>> {
   const rows = Array.from(locations);
   assertEncodable(rows);
+  yield;
   rows.sort(compareRank);
-  return writeIndexFile(properties, {
-    ...encodeRowTable(rows),
-    ...encodeTermTable(rows),
-  });
+  yield;
+  const entries = yield* listSearchEntries(rows);
+  const columns: Columns = {};
+  for (const table of [encodeRowTable(rows), encodeTermTable(entries)]) {
+    for (const newColumns of table) {
+      Object.assign(columns, newColumns);
+      yield;
+    }
+  }
+  return writeIndexFile(properties, columns);
 }
 
 /**
@@ -50,10 +62,10 @@ export function encodeLocationIndex(
   locations: Iterable<Location>,
   metadata: IndexMetadata
 ): Uint8Array<ArrayBuffer> {
-  return encodeFile(locations, { metadata });
+  return runTask(encodeFile(locations, { metadata }));
 }
 
-/** Encodes every change since the index of `baseMetadata` as a delta file. */
+/** Encodes the changes since `baseMetadata` as a delta file, in time slices. */
 export function encodeLocationDelta(
   {
     version,
@@ -61,12 +73,14 @@ export function encodeLocationDelta(
     removedIds,
   }: Omit<LocationChanges, 'isSnapshotRequired'>,
   baseMetadata: IndexMetadata
-): Uint8Array<ArrayBuffer> {
-  return encodeFile(locations, {
-    metadata: { ...baseMetadata, version },
-    delta: {
-      baseVersion: baseMetadata.version,
-      supersededIds: removedIds.concat(locations.map(({ id }) => id)),
-    },
-  });
+): ResultAsync<Uint8Array<ArrayBuffer>, IndexFormatError> {
+  return runTaskInSlices(
+    encodeFile(locations, {
+      metadata: { ...baseMetadata, version },
+      delta: {
+        baseVersion: baseMetadata.version,
+        supersededIds: removedIds.concat(locations.map(({ id }) => id)),
+      },
+    })
+  );
 }

@@ -3,4 +3,8 @@ export * from './format/index-format-error';
 export { isNewerIndex } from './index-version';
 export type * from './location-index.types';
 export * from './open-location-index';
-export { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from './search/search-segments';
+export {
+  DEFAULT_RESULT_LIMIT,
+  MAX_QUERY_LENGTH,
+  MIN_QUERY_LENGTH,
+} from './search/search-segments';

@@ -11,8 +11,7 @@ import {
 
 const PARAMETERS = { seed: 20270107, numRuns: 100 };
 
-// Words that share prefixes. None begins with two others joined, and none has
-// a synonym, so that "matches" has the plain definition of `scanLocations`.
+// Words that share prefixes and have no synonyms.
 const WORDS =
   'ash ashford ashton hill hillside high kent kenton elm elmer pine pinewood'.split(
     ' '
@@ -88,19 +87,28 @@ const deltaCaseArbitrary = fc
       locations: baseLocations
         .filter(({ id }) => !touchedIds.includes(id))
         .concat(changes.locations),
-      openIndex: () =>
+      openIndex: async () =>
         openLocationIndex(encodeTestIndex(baseLocations), {
-          deltaBytes: encodeLocationDelta(changes, TEST_METADATA),
+          deltaBytes: (
+            await encodeLocationDelta(changes, TEST_METADATA)
+          )._unsafeUnwrap(),
         })._unsafeUnwrap(),
     };
   });
+
+function listNames({ mode, name, aliases = [] }) {
+  const unspacedNames = name
+    .split(' ')
+    .map((_, index, words) => words.slice(index).join(''));
+  return [name, ...aliases, ...(mode === 'bus' ? [] : unspacedNames)];
+}
 
 function scanLocations(locations, { query, mode }) {
   return locations.filter((location) => {
     if (mode && location.mode !== mode) return false;
     if (location.code.startsWith(query)) return true;
     if (location.shortCode === query) return true;
-    return [location.name, ...(location.aliases ?? [])].some((name) => {
+    return listNames(location).some((name) => {
       const text = ['', name, location.locality, location.parentLocality];
       return query
         .split(' ')
@@ -119,8 +127,8 @@ describe.each([
 ])('an index %s', (_, caseArbitrary) => {
   function assertForEach(inputsArbitrary, checkInput) {
     return fc.assert(
-      fc.property(caseArbitrary, inputsArbitrary, (testCase, inputs) => {
-        const index = testCase.openIndex();
+      fc.property(caseArbitrary, inputsArbitrary, async (testCase, inputs) => {
+        const index = await testCase.openIndex();
         for (const input of inputs)
           checkInput(index, testCase.locations, input);
       }),

@@ -1,24 +1,20 @@
 import { getBoundingBox, selectWithinRadius } from '@rightaway/contract';
-import { Result, ResultAsync } from 'neverthrow';
+import { Result, type ResultAsync } from 'neverthrow';
 
 import {
   type IndexFile,
   readIndexFile,
   verifyChecksum,
 } from './format/index-file';
-import { IndexFormatError } from './format/index-format-error';
+import {
+  convertToFormatError,
+  IndexFormatError,
+} from './format/index-format-error';
 import { subtractVersions } from './index-version';
 import type { LocationIndex, OpenOptions } from './location-index.types';
+import { runTask, runTaskInSlices } from './run-task';
 import { searchSegments } from './search/search-segments';
 import { openSegment } from './segment';
-
-const TIME_SLICE_MS = 8;
-
-function convertError(cause: unknown): IndexFormatError {
-  return cause instanceof IndexFormatError
-    ? cause
-    : new IndexFormatError('The index header is malformed', { cause });
-}
 
 /** A cumulative delta also applies to every version that it passes through. */
 function assertApplicable(
@@ -80,12 +76,12 @@ export function openLocationIndex(
   { deltaBytes, skipChecksum = false }: OpenOptions = {}
 ): Result<LocationIndex, IndexFormatError> {
   function readFile(fileBytes: Uint8Array): IndexFile {
-    if (!skipChecksum) Array.from(verifyChecksum(fileBytes));
+    if (!skipChecksum) runTask(verifyChecksum(fileBytes));
     return readIndexFile(fileBytes);
   }
   return Result.fromThrowable(
     () => createIndex(readFile(bytes), deltaBytes && readFile(deltaBytes)),
-    convertError
+    convertToFormatError
   )();
 }
 
@@ -93,13 +89,5 @@ export function openLocationIndex(
 export function verifyLocationIndex(
   bytes: Uint8Array
 ): ResultAsync<void, IndexFormatError> {
-  return ResultAsync.fromThrowable(async () => {
-    const chunks = verifyChecksum(bytes);
-    let deadline = 0;
-    while (!chunks.next().done) {
-      if (Date.now() < deadline) continue;
-      await new Promise((resolve) => setTimeout(resolve));
-      deadline = Date.now() + TIME_SLICE_MS;
-    }
-  }, convertError)();
+  return runTaskInSlices(verifyChecksum(bytes));
 }

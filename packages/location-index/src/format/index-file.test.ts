@@ -25,11 +25,12 @@ function flipBit(original, offset) {
   return copy;
 }
 
-function encodeDelta(baseVersion, version) {
-  return encodeLocationDelta(
+async function encodeDelta(baseVersion, version) {
+  const result = await encodeLocationDelta(
     { version, locations: [], removedIds: ['train-YRK'] },
     { ...TEST_METADATA, version: baseVersion }
   );
+  return result._unsafeUnwrap();
 }
 
 describe('encodeLocationIndex', () => {
@@ -67,7 +68,7 @@ describe('encodeLocationIndex', () => {
   });
 });
 
-describe('openLocationIndex', () => {
+describe('openLocationIndex', async () => {
   it.each([false, true])(
     'rejects every truncation when skipChecksum is %s',
     (skipChecksum) => {
@@ -89,7 +90,7 @@ describe('openLocationIndex', () => {
     ['appended bytes', Uint8Array.of(...bytes, 0), /checksum/],
     ['a web page', new TextEncoder().encode('<!doctype html><p>'), /not a loc/],
     ['another format version', bytes.with(4, 2), /must be 1, received 2/],
-    ['a delta', encodeDelta('test:1', 'test:2'), /is a delta/],
+    ['a delta', await encodeDelta('test:1', 'test:2'), /is a delta/],
   ])('names the cause for %s', (_, fileBytes, expectedMessage) => {
     const error = openLocationIndex(fileBytes)._unsafeUnwrapErr();
     expect(error).toBeInstanceOf(IndexFormatError);
@@ -102,18 +103,18 @@ describe('openLocationIndex', () => {
     expect(index.findLocation('train-ni-bangor').name).toBe('Bangor');
   });
 
-  it('applies a delta that starts at or before the version of the index', () => {
-    const deltaBytes = encodeDelta('test:0', 'test:10');
+  it('applies a delta that starts at or before the version of the index', async () => {
+    const deltaBytes = await encodeDelta('test:0', 'test:10');
     const index = openLocationIndex(bytes, { deltaBytes })._unsafeUnwrap();
     expect(index.metadata.version).toBe('test:10');
     expect(index.findLocation('train-YRK')).toBeUndefined();
   });
 
   it.each([
-    ['starts later', encodeDelta('test:2', 'test:3')],
-    ['ends earlier', encodeDelta('test:0', 'test:0')],
-    ['is of another dataset', encodeDelta('other:1', 'other:2')],
-    ['is altered', flipBit(encodeDelta('test:1', 'test:2'), 200)],
+    ['starts later', await encodeDelta('test:2', 'test:3')],
+    ['ends earlier', await encodeDelta('test:0', 'test:0')],
+    ['is of another dataset', await encodeDelta('other:1', 'other:2')],
+    ['is altered', flipBit(await encodeDelta('test:1', 'test:2'), 200)],
     ['is a complete index', bytes],
   ])('rejects a delta that %s', (_, deltaBytes) => {
     expect(openLocationIndex(bytes, { deltaBytes }).isErr()).toBe(true);

@@ -1,10 +1,11 @@
 import crc32 from 'crc-32';
 
 import type { IndexMetadata } from '../location-index.types';
+import type { Task } from '../run-task';
 import type { Column, Columns, GetColumn } from './columns';
 import { IndexFormatError } from './index-format-error';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** "RWLI" as a little-endian integer. */
 const MAGIC_NUMBER = 0x494c_5752;
@@ -97,8 +98,8 @@ function readPreamble(bytes: Uint8Array): DataView {
   return preamble;
 }
 
-/** Yields after each chunk, and throws if the checksum does not match. */
-export function* verifyChecksum(bytes: Uint8Array): Generator<void, void> {
+/** Throws an `IndexFormatError` if the checksum does not match. */
+export function* verifyChecksum(bytes: Uint8Array): Task<void> {
   const expectedChecksum = readPreamble(bytes).getInt32(CHECKSUM_OFFSET, true);
   let checksum = 0;
   let offset = HEADER_LENGTH_OFFSET;

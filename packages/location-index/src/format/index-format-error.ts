@@ -2,3 +2,9 @@
 export class IndexFormatError extends Error {
   override readonly name = 'IndexFormatError';
 }
+
+export function convertToFormatError(cause: unknown): IndexFormatError {
+  return cause instanceof IndexFormatError
+    ? cause
+    : new IndexFormatError(`The index is malformed: ${cause}`, { cause });
+}

@@ -78,47 +78,45 @@ function encodeRowOrder(name: string, keys: (string | number)[]): Columns {
   return encodeIntegers(name, rows);
 }
 
-export function encodeRowTable(rows: readonly Location[]): Columns {
+export function* encodeRowTable(rows: readonly Location[]): Generator<Columns> {
   const lats = rows.map(({ lat }) => encodeCoordinate(lat));
   const lons = rows.map(({ lon }) => encodeCoordinate(lon));
-  return {
-    ...encodeIntegers(
-      'modes',
-      rows.map(({ mode }) => STORED_MODES.indexOf(mode))
-    ),
-    ...encodeIntegers('lats', lats),
-    ...encodeIntegers('lons', lons),
-    ...encodeStrings(
-      'codes',
-      rows.map(({ code, shortCode = '' }) => `${code} ${shortCode}`)
-    ),
-    ...encodeDictionary(
-      'names',
-      rows.map(({ name }) => name)
-    ),
-    ...encodeDictionary(
-      'localities',
-      rows.map((row) => JSON.stringify([row.locality, row.parentLocality]))
-    ),
-    ...encodeDictionary(
-      'attributes',
-      rows.map(({ indicator, bearing, rankWeight, aliases }) =>
-        JSON.stringify([indicator, bearing, rankWeight, aliases])
-      )
-    ),
-    ...encodeRowOrder(
-      'rowsByCode',
-      rows.map(({ code }) => normalizeCode(code))
-    ),
-    ...encodeRowOrder(
-      'rowsByShortCode',
-      rows.map(({ shortCode = '' }) => normalizeCode(shortCode))
-    ),
-    ...encodeRowOrder(
-      'rowsByPosition',
-      lats.map((lat, row) => getPositionKey(lat, lons[row]))
-    ),
-  };
+  yield encodeIntegers(
+    'modes',
+    rows.map(({ mode }) => STORED_MODES.indexOf(mode))
+  );
+  yield encodeIntegers('lats', lats);
+  yield encodeIntegers('lons', lons);
+  yield encodeStrings(
+    'codes',
+    rows.map(({ code, shortCode = '' }) => `${code} ${shortCode}`)
+  );
+  yield encodeDictionary(
+    'names',
+    rows.map(({ name }) => name)
+  );
+  yield encodeDictionary(
+    'localities',
+    rows.map((row) => JSON.stringify([row.locality, row.parentLocality]))
+  );
+  yield encodeDictionary(
+    'attributes',
+    rows.map(({ indicator, bearing, rankWeight, aliases }) =>
+      JSON.stringify([indicator, bearing, rankWeight, aliases])
+    )
+  );
+  yield encodeRowOrder(
+    'rowsByCode',
+    rows.map(({ code }) => normalizeCode(code))
+  );
+  yield encodeRowOrder(
+    'rowsByShortCode',
+    rows.map(({ shortCode = '' }) => normalizeCode(shortCode))
+  );
+  yield encodeRowOrder(
+    'rowsByPosition',
+    lats.map((lat, row) => getPositionKey(lat, lons[row]))
+  );
 }
 
 interface RowOrder<Key> extends SortedKeys<Key> {

@@ -1,5 +1,6 @@
 import type { Location, Mode } from '@rightaway/contract';
 
+import type { Task } from '../run-task';
 import { splitWords } from '../text/normalize-text';
 import { expandSaintOrStreet } from '../text/synonyms';
 
@@ -40,7 +41,9 @@ function listUnspacedNames(name: string): string[] {
 }
 
 /** Returns the entries of `rows`, in row order. */
-export function listSearchEntries(rows: readonly Location[]): SearchEntry[] {
+export function* listSearchEntries(
+  rows: readonly Location[]
+): Task<SearchEntry[]> {
   const termsByText = new Map<string, string[]>();
   function listTerms(text = ''): string[] {
     let terms = termsByText.get(text);
@@ -53,8 +56,8 @@ export function listSearchEntries(rows: readonly Location[]): SearchEntry[] {
 
   const entries: SearchEntry[] = [];
   let firstRow = 0;
-  rows.forEach((location, row) => {
-    if (hasSameText(location, rows[row + 1])) return;
+  for (const [row, location] of rows.entries()) {
+    if (hasSameText(location, rows[row + 1])) continue;
     const { mode, name, locality, parentLocality, aliases = [] } = location;
     const isBusStop = mode === 'bus';
     const entry = {
@@ -77,6 +80,7 @@ export function listSearchEntries(rows: readonly Location[]): SearchEntry[] {
       });
     }
     firstRow = row + 1;
-  });
+    yield;
+  }
   return entries;
 }

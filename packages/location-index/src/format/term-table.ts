@@ -1,5 +1,3 @@
-import type { Location } from '@rightaway/contract';
-
 import {
   type Column,
   type Columns,
@@ -10,7 +8,7 @@ import {
   openStrings,
 } from './columns';
 import type { SortedKeys } from './ordering';
-import { listSearchEntries, MODE_FLAGS } from './search-entries';
+import { MODE_FLAGS, type SearchEntry } from './search-entries';
 
 /** The inverted index (term to entries) and forward index (entry to terms). */
 export interface TermTable {
@@ -35,8 +33,9 @@ interface TermRecord {
   readonly postings: number[];
 }
 
-export function encodeTermTable(rows: readonly Location[]): Columns {
-  const entries = listSearchEntries(rows);
+export function* encodeTermTable(
+  entries: readonly SearchEntry[]
+): Generator<Columns> {
   const recordsByTerm = new Map<string, TermRecord>();
   const entryRecords = entries.map(({ nameTerms, localityTerms }, entry) =>
     nameTerms.concat(localityTerms).map((term) => {
@@ -57,33 +56,31 @@ export function encodeTermTable(rows: readonly Location[]): Columns {
     record.id = id;
   });
 
-  return {
-    ...encodeStrings('terms', terms),
-    ...encodeIntegerLists(
-      'postings',
-      records.map(({ postings }) => postings)
-    ),
-    ...encodeIntegerLists(
-      'entryTerms',
-      entryRecords.map((list) => list.map(({ id }) => id))
-    ),
-    ...encodeIntegers(
-      'entryNameLengths',
-      entries.map(({ nameTerms }) => nameTerms.length)
-    ),
-    ...encodeIntegers(
-      'entryFlags',
-      entries.map(({ flags }) => flags)
-    ),
-    ...encodeIntegers(
-      'entryFirstRows',
-      entries.map(({ firstRow }) => firstRow)
-    ),
-    ...encodeIntegers(
-      'entryRowCounts',
-      entries.map(({ rowCount }) => rowCount)
-    ),
-  };
+  yield encodeStrings('terms', terms);
+  yield encodeIntegerLists(
+    'postings',
+    records.map(({ postings }) => postings)
+  );
+  yield encodeIntegerLists(
+    'entryTerms',
+    entryRecords.map((list) => list.map(({ id }) => id))
+  );
+  yield encodeIntegers(
+    'entryNameLengths',
+    entries.map(({ nameTerms }) => nameTerms.length)
+  );
+  yield encodeIntegers(
+    'entryFlags',
+    entries.map(({ flags }) => flags)
+  );
+  yield encodeIntegers(
+    'entryFirstRows',
+    entries.map(({ firstRow }) => firstRow)
+  );
+  yield encodeIntegers(
+    'entryRowCounts',
+    entries.map(({ rowCount }) => rowCount)
+  );
 }
 
 export function openTermTable(getColumn: GetColumn): TermTable {

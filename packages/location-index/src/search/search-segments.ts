@@ -15,7 +15,7 @@ import { MAX_WORD_COUNT } from './relevance';
 
 export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 100;
-const DEFAULT_LIMIT = 50;
+export const DEFAULT_RESULT_LIMIT = 50;
 /** Three letters with a space are the start of a name: "st a" is not STA. */
 const MIN_SPACED_CODE_LENGTH = 4;
 /** A name followed by an indicator, as in "euston station stop e". */
@@ -23,7 +23,11 @@ const INDICATOR_QUERY = /^(.+) (?:stop|stand|stance|bay) (\w{1,3})$/;
 
 export function searchSegments(
   segments: readonly Segment[],
-  { query, mode, limit = DEFAULT_LIMIT }: SearchOptions & { query: string }
+  {
+    query,
+    mode,
+    limit = DEFAULT_RESULT_LIMIT,
+  }: SearchOptions & { query: string }
 ): Location[] {
   const { length } = query.trim();
   if (length < MIN_QUERY_LENGTH || length > MAX_QUERY_LENGTH) return [];

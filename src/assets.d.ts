@@ -1,0 +1,5 @@
+/** Metro resolves these files to a module for `Asset.fromModule`. */
+declare module '*.bin' {
+  const assetModule: number;
+  export default assetModule;
+}

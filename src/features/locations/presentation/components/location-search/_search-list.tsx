@@ -1,0 +1,54 @@
+import type { Location, Mode } from '@rightaway/contract';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
+
+import { listStyles, RowSeparator } from '@/core/components/list-row';
+import type { strings } from '@/core/i18n/strings';
+
+import { LocationRow } from '../location-row';
+
+type Scopes = typeof strings.locations.scopes;
+
+export interface SearchContentProps {
+  readonly text: Scopes[keyof Scopes];
+  readonly mode: Mode | undefined;
+  readonly onSelect: (location: Location) => void;
+}
+
+interface SearchListProps extends Pick<SearchContentProps, 'onSelect'> {
+  /** A new array scrolls the list to its top. */
+  readonly locations: readonly Location[];
+  readonly footer?: ReactElement;
+}
+
+export function SearchList({
+  locations,
+  footer,
+  onSelect,
+}: SearchListProps): ReactNode {
+  const listRef = useRef<FlashListRef<Location>>(null);
+  useEffect(
+    () => listRef.current?.scrollToTop({ animated: false }),
+    [locations]
+  );
+  return (
+    <FlashList
+      ref={listRef}
+      testID="location-list"
+      data={locations}
+      // Index keys reuse each row in place, which keeps the focus order.
+      keyExtractor={(_, index) => String(index)}
+      renderItem={({ item }) => (
+        <LocationRow location={item} onSelect={onSelect} />
+      )}
+      ItemSeparatorComponent={RowSeparator}
+      ListFooterComponent={footer}
+      contentContainerStyle={listStyles.content}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      // On web, `keyboardDismissMode` would also blur the field on scrollToTop.
+      onScrollBeginDrag={Keyboard.dismiss}
+    />
+  );
+}

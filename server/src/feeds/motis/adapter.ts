@@ -14,8 +14,11 @@ import { mapItinerary } from './map-itinerary';
 import { readStopIds } from './read-stop-ids';
 import { planSchema } from './schemas';
 
-/** Every stop this close to a coordinate is an endpoint, without a street map. */
-const STATION_RADIUS_METRES = 200;
+/**
+ * Every stop this close to a coordinate is an endpoint, without a street map.
+ * The timetable puts Heathrow Terminal 5 over 300 m from our coordinates.
+ */
+const STATION_RADIUS_METRES = 400;
 
 /** Below the feed deadline, so that MOTIS abandons a search that nobody awaits. */
 const SEARCH_TIMEOUT_SECONDS = 7;

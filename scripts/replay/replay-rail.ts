@@ -165,7 +165,9 @@ async function checkBoard(
 export const replayRailRecording: ReplayRecording = async (recording) => {
   const { fileName, body, sourceLine, status, sendRequest } = recording;
   if (!fileName.endsWith('.json')) return undefined;
-  const recorded = recordedResponseSchema.parse(JSON.parse(body));
+  const recorded = recordedResponseSchema.parse(
+    status === 200 ? JSON.parse(body) : {}
+  );
   if ('swagger' in recorded) return undefined;
 
   const location = createReplayLocation({

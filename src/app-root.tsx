@@ -8,11 +8,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { AppProviders } from '@/app-providers';
 import { useAppFonts } from '@/core/theme/use-app-fonts';
 import { createDependencies, DependenciesProvider } from '@/dependencies';
+import { useLocationIndexRefresh } from '@/features/locations/presentation/hooks/use-location-index-refresh';
 
 void SplashScreen.preventAutoHideAsync();
 
 function AppNavigator(): ReactNode {
   const isMotionReduced = useReducedMotion();
+  useLocationIndexRefresh();
   useEffect(() => SplashScreen.hide(), []);
   return (
     <Stack

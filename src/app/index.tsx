@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/core/navigation/not-found-screen';
+export { PagerScreen as default } from '@/features/boards/presentation/screens/pager-screen';

@@ -1,0 +1,1 @@
+export { ServiceScreen as default } from '@/features/boards/presentation/screens/service-screen';

@@ -1,0 +1,150 @@
+import type { Location } from '@rightaway/contract';
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { usePolledState } from '@/core/polling/use-polled-state';
+import { LAYOUT, SPACING } from '@/core/theme/theme';
+import { useTextScale } from '@/core/theme/theme-context';
+import { useDependencies } from '@/dependencies';
+import { useIsLocationWithdrawn } from '@/features/locations/presentation/hooks/use-is-location-withdrawn';
+
+import {
+  applyBoardFilter,
+  getCallingPointCode,
+} from '../../../domain/board-filter';
+import { findFlights } from '../../../domain/find-flights';
+import { BoardEmptyState } from './_board-empty-state';
+import {
+  BoardFilterButton,
+  BoardFilterChip,
+  type BoardFilterProps,
+} from './_board-filter';
+import {
+  BoardFlightSearchButton,
+  BoardFlightSearchField,
+} from './_board-flight-search';
+import { BoardHeading } from './_board-heading';
+import { BoardList } from './_board-list';
+import { BoardNotice } from './_board-notice';
+import { usePlatformChangeAlert } from './_use-platform-change-alert';
+
+/** On a screen shorter than this, in unscaled points, the heading scrolls too. */
+const MIN_FIXED_HEADING_HEIGHT = 600;
+
+interface BoardViewProps extends BoardFilterProps {
+  readonly location: Location;
+  readonly label?: string;
+  readonly headingLevel: 1 | 2;
+  /** False on a page beside the current one. */
+  readonly isVisible: boolean;
+}
+
+/** One location's live board. It polls while it is mounted. */
+export function BoardView({
+  location,
+  label,
+  headingLevel,
+  isVisible,
+  filter,
+  onFilterChange,
+}: BoardViewProps): ReactNode {
+  const { boardStores } = useDependencies();
+  const { id: locationId, mode } = location;
+  const callingPointCode = getCallingPointCode(filter);
+  const store = useMemo(
+    () => boardStores.getStore({ locationId, mode, callingPointCode }),
+    [boardStores, locationId, mode, callingPointCode]
+  );
+  const state = usePolledState(store);
+  usePlatformChangeAlert(store, { filter, isVisible });
+
+  // The server decides while it answers: its locations can be newer than the index.
+  const isMissingFromIndex = useIsLocationWithdrawn(locationId);
+  const isWithdrawn =
+    state.status === 'failed' &&
+    (state.error.messageKey === 'unknownLocation' || isMissingFromIndex);
+
+  const [flightQuery, setFlightQuery] = useState<string>();
+  const searchText = flightQuery?.trim() ?? '';
+  const allDepartures = state.value?.departures;
+  const departures = useMemo(
+    // A flight search covers every terminal.
+    () =>
+      searchText
+        ? findFlights(allDepartures ?? [], searchText)
+        : applyBoardFilter(allDepartures ?? [], filter),
+    [allDepartures, searchText, filter]
+  );
+
+  const isHeadingFixed =
+    useWindowDimensions().height / useTextScale() >= MIN_FIXED_HEADING_HEIGHT;
+  const refreshBoard = (): void => void store.forceRefresh();
+  const heading = (
+    <View style={[styles.heading, isHeadingFixed && styles.fixedHeading]}>
+      <BoardHeading
+        location={location}
+        label={label}
+        headingLevel={headingLevel}
+        state={state}
+        onRefresh={refreshBoard}
+      >
+        {mode === 'air' && (
+          <BoardFlightSearchButton
+            query={flightQuery}
+            onQueryChange={setFlightQuery}
+          />
+        )}
+        <BoardFilterButton
+          location={location}
+          departures={allDepartures ?? []}
+          filter={filter}
+          onFilterChange={onFilterChange}
+        />
+      </BoardHeading>
+      <BoardFlightSearchField
+        query={flightQuery}
+        onQueryChange={setFlightQuery}
+      />
+      {!searchText && (
+        <BoardFilterChip filter={filter} onFilterChange={onFilterChange} />
+      )}
+      <BoardNotice state={state} isWithdrawn={isWithdrawn} />
+    </View>
+  );
+
+  return (
+    <View style={styles.board}>
+      {isHeadingFixed && heading}
+      <BoardList
+        location={location}
+        snapshot={state.value}
+        departures={departures}
+        searchText={searchText}
+        filter={filter}
+        heading={!isHeadingFixed && heading}
+        emptyState={
+          <BoardEmptyState
+            state={state}
+            isWithdrawn={isWithdrawn}
+            isSearching={searchText !== ''}
+            filter={filter}
+            onFilterChange={onFilterChange}
+            onRetry={refreshBoard}
+          />
+        }
+        isRefreshing={state.isRefreshing}
+        onRefresh={refreshBoard}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: { flex: 1, maxWidth: LAYOUT.contentMaxWidth },
+  heading: {
+    gap: SPACING.xs,
+    paddingTop: SPACING.m,
+    paddingBottom: SPACING.xs,
+  },
+  fixedHeading: { paddingHorizontal: SPACING.s },
+});

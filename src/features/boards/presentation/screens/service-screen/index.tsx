@@ -1,0 +1,111 @@
+import {
+  getEpochMs,
+  type ServiceQuery,
+  serviceQuerySchema,
+} from '@rightaway/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { LoadingRows } from '@/core/components/loading-rows';
+import { PullToRefresh } from '@/core/components/refresh-control/refresh-control';
+import { Screen } from '@/core/components/screen';
+import { strings } from '@/core/i18n/strings';
+import { NotFoundScreen } from '@/core/navigation/not-found-screen';
+import { usePolledState } from '@/core/polling/use-polled-state';
+import { SPACING } from '@/core/theme/theme';
+import { useDependencies } from '@/dependencies';
+
+import { getPlatformOrGate } from '../../../domain/board-snapshot';
+import type { ServiceSummary } from '../../stores/service-stores';
+import { ServiceArrivals } from './_service-arrivals';
+import { ServiceCallingPoints } from './_service-calling-points';
+import { ServiceError } from './_service-error';
+import { ServiceFlight } from './_service-flight';
+import { ServiceHeading } from './_service-heading';
+
+/** Returns the newer of the tapped row and the fetched service. */
+function selectSummary(
+  row: ServiceSummary | undefined,
+  service: ServiceSummary | undefined
+): ServiceSummary | undefined {
+  if (!row || !service) return row ?? service;
+  if (getEpochMs(row.fetchedAt) > getEpochMs(service.fetchedAt)) return row;
+  const rowPlatform = getPlatformOrGate(row.departure);
+  const hasPlatformChanged =
+    (getPlatformOrGate(service.departure) ?? rowPlatform) !== rowPlatform;
+  return {
+    ...service,
+    previousPlatform: hasPlatformChanged ? rowPlatform : row.previousPlatform,
+  };
+}
+
+function formatTitle({ departure, location }: ServiceSummary): string {
+  const name =
+    (departure.mode === 'bus' && departure.route) || departure.scheduled;
+  return strings.services.titleFrom(name, location.name);
+}
+
+function ServiceContent({ serviceId, mode }: ServiceQuery): ReactNode {
+  const { serviceStores } = useDependencies();
+  const store = useMemo(
+    () => serviceStores.getStore({ serviceId, mode }),
+    [serviceStores, serviceId, mode]
+  );
+  const [row] = useState(() => serviceStores.findOpenedSummary(serviceId));
+  const { status, value: service, error, isRefreshing } = usePolledState(store);
+  const summary = selectSummary(row, service);
+  const refreshService = (): void => void store.forceRefresh();
+
+  if (
+    !summary &&
+    (error?.status === 400 || error?.messageKey === 'unknownLocation')
+  )
+    return <NotFoundScreen />;
+  return (
+    <Screen title={summary ? formatTitle(summary) : strings.services.title}>
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <PullToRefresh
+            isRefreshing={isRefreshing}
+            onRefresh={refreshService}
+          />
+        }
+      >
+        {summary && <ServiceHeading summary={summary} service={service} />}
+        {error && (
+          <ServiceError
+            error={error}
+            fetchedAt={service?.fetchedAt}
+            onRetry={refreshService}
+          />
+        )}
+        {status === 'loading' && <LoadingRows />}
+        {service?.mode === 'train' && (
+          <ServiceCallingPoints service={service} isUpdating={!error} />
+        )}
+        {service?.mode === 'bus' && <ServiceArrivals service={service} />}
+        {service?.mode === 'air' && <ServiceFlight service={service} />}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+export function ServiceScreen(): ReactNode {
+  const { data: query } = serviceQuerySchema.safeParse(useLocalSearchParams());
+  return query ? (
+    <ServiceContent key={query.serviceId} {...query} />
+  ) : (
+    <NotFoundScreen />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: SPACING.m,
+    paddingHorizontal: SPACING.s,
+    paddingVertical: SPACING.m,
+  },
+});

@@ -6,6 +6,7 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 
+import { bufferFlightHistory } from './boards/buffered-flight-history';
 import type { ServerConfig } from './config/config';
 import type { Database } from './database/database';
 import { schedulePruning } from './database/pruning';
@@ -15,6 +16,7 @@ import { createFeedReader } from './feeds/feed-reader';
 import { createFlightStatusHistory } from './flights/flight-status-history';
 import {
   addApiHeaders,
+  addDatabaseCheck,
   addRateLimit,
   addResponseDeadline,
 } from './http/api-policies';
@@ -83,7 +85,10 @@ export async function buildServer({
     ...infrastructure,
     adapters: await createAdapters(config.providers),
     feedReader: createFeedReader(infrastructure),
-    flightHistory: createFlightStatusHistory(database),
+    flightHistory: bufferFlightHistory(
+      createFlightStatusHistory(database),
+      infrastructure.guardQuery
+    ),
     locations: createLocationRepository(database),
   };
   schedulePruning(server, infrastructure);
@@ -101,8 +106,11 @@ export async function buildServer({
     addApiHeaders(api);
     await addRateLimit(api, config.rateLimitPerMinute);
     await registerOpenApiRoute(api);
-    // No deadline: the first download of an index version builds it.
-    registerLocationsRoutes(api, dependencies);
+    await api.register(async (downloadApi) => {
+      // In place of a deadline, since the first download of a version builds it.
+      addDatabaseCheck(downloadApi, dependencies);
+      registerLocationsRoutes(downloadApi, dependencies);
+    });
     await api.register(async (liveApi) => {
       addResponseDeadline(liveApi);
       registerBoardRoutes(liveApi, dependencies);

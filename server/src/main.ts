@@ -18,6 +18,7 @@ const WEB_DIRECTORY = 'dist/web';
 const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
 const SOCKET_INACTIVITY_TIMEOUT_MS = 20 * SECOND_MS;
 const SHUTDOWN_TIMEOUT_MS = 15 * SECOND_MS;
+const DRAIN_INTERVAL_MS = 100;
 
 /**
  * A connection that a network fault has silenced would keep its pool slot for
@@ -46,6 +47,8 @@ await runCommand(async () => {
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err, signal }) => {
     if (err) server.log.error({ stack: err.stack }, 'Uncaught error');
     server.log.info({ signal }, 'Shutting down');
+    // `close` alone leaves a keep-alive connection open after its last response.
+    setInterval(() => server.server.closeIdleConnections(), DRAIN_INTERVAL_MS);
     await server.close();
     await database.destroy();
   });

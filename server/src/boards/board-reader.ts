@@ -8,28 +8,28 @@ import type { FastifyBaseLogger } from 'fastify';
 import { err, ok } from 'neverthrow';
 
 import { ApiError, type ApiResult } from '../api-error';
-import type { GuardQuery } from '../database/query-guard';
 import type { FeedBoard } from '../feeds/adapter.types';
 import type { Adapters } from '../feeds/adapters';
 import type { FeedRead, FeedReader } from '../feeds/feed-reader';
-import type { FlightStatusHistory } from '../flights/flight-status-history';
 import type { EncodedBody } from '../http/encoded-body';
 import type { LocationRepository } from '../locations/location-repository';
+import type { BufferedFlightHistory } from './buffered-flight-history';
 import { selectBoardFeed } from './select-feed';
 
 export interface BoardDependencies {
   readonly adapters: Adapters;
   readonly feedReader: FeedReader;
-  readonly flightHistory: FlightStatusHistory;
-  readonly guardQuery: GuardQuery;
+  readonly flightHistory: BufferedFlightHistory;
   readonly locations: LocationRepository;
   readonly logger: FastifyBaseLogger;
   readonly getNow: () => Date;
 }
 
+export type ReadOptions = Required<Pick<FeedRead, 'isRefresh' | 'deadlineMs'>>;
+
 export type ReadBoard = (
   query: BoardQuery,
-  options: Pick<FeedRead, 'isRefresh' | 'deadlineMs'>
+  options: ReadOptions
 ) => Promise<ApiResult<EncodedBody>>;
 
 /** The unfiltered board's key, and the prefix of the filtered boards' keys. */
@@ -41,7 +41,6 @@ export function createBoardReader({
   adapters,
   feedReader,
   flightHistory,
-  guardQuery,
   locations,
   logger,
   getNow,
@@ -51,9 +50,7 @@ export function createBoardReader({
     { departures, messages, windowMinutes }: FeedBoard,
     now: Date
   ): Promise<Board> {
-    if (mode === 'air') {
-      await guardQuery(() => flightHistory.recordStatuses(departures, now));
-    }
+    if (mode === 'air') await flightHistory.recordStatuses(departures, now);
     const fetchedAt = now.toISOString();
     return {
       locationId,

@@ -1,76 +1,121 @@
 import {
   type Board,
   boardSchema,
-  type BusService,
-  type FlightService,
+  type Departure,
   isTranslinkLocation,
+  type Location,
   type Service,
   type ServiceQuery,
-  type TrainService,
 } from '@rightaway/contract';
 import { LRUCache } from 'lru-cache';
 import { err, ok } from 'neverthrow';
 
 import { ApiError, type ApiResult } from '../api-error';
-import { FEED_TIMEOUT_MS } from '../feeds/feed';
 import { encodeBody, type EncodedBody } from '../http/encoded-body';
 import {
   type BoardDependencies,
   getBoardCacheKey,
   type ReadBoard,
+  type ReadOptions,
 } from './board-reader';
 import { parseServiceId } from './service-id';
 
-const MAX_DECODED_BOARD_COUNT = 256;
-
-type ReadOptions = Parameters<ReadBoard>[1];
-type ServiceFields = Pick<
-  Service,
-  'serviceId' | 'fetchedAt' | 'location' | 'departure'
->;
+const MAX_DECODED_BOARD_COUNT = 128;
 
 export type ReadService = (
   query: ServiceQuery,
-  options: Pick<ReadOptions, 'isRefresh'>
+  options: ReadOptions
 ) => Promise<ApiResult<EncodedBody>>;
+
+interface DecodedBoard {
+  readonly board: Board;
+  /** The services derived from this board so far, by service id. */
+  readonly serviceBodies: Map<string, EncodedBody>;
+}
+
+interface BoardRow extends DecodedBoard {
+  readonly departure: Departure;
+}
 
 function createExpiredError(): ApiError {
   return new ApiError('service_expired', 'serviceId is on no current board');
 }
 
 export function createServiceReader(
-  {
-    adapters,
-    feedReader,
-    flightHistory,
-    guardQuery,
-    locations,
-    getNow,
-  }: BoardDependencies,
+  { adapters, feedReader, flightHistory, locations, getNow }: BoardDependencies,
   readBoard: ReadBoard
 ): ReadService {
-  const decodedBoards = new LRUCache<EncodedBody, Board>({
+  const decodedBoards = new LRUCache<EncodedBody, DecodedBoard>({
     max: MAX_DECODED_BOARD_COUNT,
-    memoMethod: ({ json }) => boardSchema.parse(JSON.parse(json.toString())),
+    memoMethod: ({ json }) => ({
+      board: boardSchema.parse(JSON.parse(json.toString())),
+      serviceBodies: new Map(),
+    }),
   });
 
-  async function readTrainService(
-    fields: ServiceFields,
+  function findRow(body: EncodedBody, serviceId: string): BoardRow | undefined {
+    const { board, serviceBodies } = decodedBoards.memo(body);
+    const departure = board.departures.find(
+      (row) => row.serviceId === serviceId
+    );
+    return departure && { board, serviceBodies, departure };
+  }
+
+  /** A filtered board, or a newer one on another instance, can have more rows. */
+  async function findRowOnOtherBoards(
+    locationId: string,
+    serviceId: string
+  ): Promise<BoardRow | undefined> {
+    const bodies = await feedReader.listRecentBodies(
+      getBoardCacheKey(locationId)
+    );
+    const body = bodies.find(({ json }) => json.includes(`"${serviceId}"`));
+    return body && findRow(body, serviceId);
+  }
+
+  /** For the feeds that have no details operation. */
+  async function deriveService(
+    { board: { departures, fetchedAt }, departure }: BoardRow,
+    location: Location
+  ): Promise<Service> {
+    const { serviceId, route, operator, platform, disruptionReason } =
+      departure;
+    const fields = { serviceId, fetchedAt, location, departure };
+    switch (location.mode) {
+      case 'train':
+        return {
+          mode: 'train',
+          ...fields,
+          callingPoints: [],
+          portions: [],
+          operator,
+          platform,
+          disruptionReason,
+        };
+      case 'bus':
+        return {
+          mode: 'bus',
+          ...fields,
+          route: route ?? '',
+          arrivals: departures.filter((row) => row.route === route),
+        };
+      case 'air':
+        return {
+          mode: 'air',
+          ...fields,
+          airline: operator,
+          statusHistory: await flightHistory.listStatusChanges(
+            departure,
+            fetchedAt
+          ),
+        };
+    }
+  }
+
+  async function readTrainDetails(
+    query: { readonly location: Location; readonly departure: Departure },
     options: ReadOptions
   ): Promise<ApiResult<EncodedBody>> {
-    const { serviceId, location, departure } = fields;
-    if (isTranslinkLocation(location)) {
-      const service: TrainService = {
-        mode: 'train',
-        ...fields,
-        callingPoints: [],
-        portions: [],
-        operator: departure.operator,
-        platform: departure.platform,
-        disruptionReason: departure.disruptionReason,
-      };
-      return ok(await encodeBody(service));
-    }
     const adapter = adapters.railService;
     if (adapter === undefined) {
       return err(
@@ -81,75 +126,36 @@ export function createServiceReader(
       );
     }
     return feedReader.readBody({
-      ...options,
       feedName: 'rail',
-      locationId: location.id,
-      cacheKey: `service:${serviceId}`,
+      locationId: query.location.id,
+      cacheKey: `service:${query.departure.serviceId}`,
+      isRefresh: options.isRefresh,
+      deadlineMs: options.deadlineMs,
       fetchValue: (sendRequest) =>
-        adapter.fetchService(
-          { location, departure, now: getNow() },
-          sendRequest
-        ),
+        adapter.fetchService({ ...query, now: getNow() }, sendRequest),
     });
   }
 
-  return async ({ serviceId, mode }, { isRefresh }) => {
+  return async ({ serviceId, mode }, options) => {
     const locationId = parseServiceId(serviceId)?.locationId;
     if (locationId === undefined) return err(createExpiredError());
-    // The board and the details share one deadline.
-    const deadlineMs = Date.now() + FEED_TIMEOUT_MS;
-    const location = await locations.findLocation(locationId);
-    if (location.isErr()) return err(location.error);
-    const boardBody = await readBoard(
-      { locationId, mode },
-      { isRefresh, deadlineMs }
-    );
+    const locationResult = await locations.findLocation(locationId);
+    if (locationResult.isErr()) return err(locationResult.error);
+    const location = locationResult.value;
+    const boardBody = await readBoard({ locationId, mode }, options);
     if (boardBody.isErr()) return boardBody;
+    const row =
+      findRow(boardBody.value, serviceId) ??
+      (await findRowOnOtherBoards(locationId, serviceId));
+    if (row === undefined) return err(createExpiredError());
 
-    const hasService = ({ json }: EncodedBody): boolean =>
-      json.includes(`"${serviceId}"`);
-    // A filtered board, or a newer one on another instance, can have more rows.
-    const body = hasService(boardBody.value)
-      ? boardBody.value
-      : (await feedReader.listRecentBodies(getBoardCacheKey(locationId))).find(
-          hasService
-        );
-    const board = body && decodedBoards.memo(body);
-    const departure = board?.departures.find(
-      (row) => row.serviceId === serviceId
-    );
-    if (!board || !departure) return err(createExpiredError());
-
-    const fields = {
-      serviceId,
-      fetchedAt: board.fetchedAt,
-      location: location.value,
-      departure,
-    };
-    if (mode === 'train') {
-      return readTrainService(fields, { isRefresh, deadlineMs });
+    if (mode === 'train' && !isTranslinkLocation(location)) {
+      return readTrainDetails({ location, departure: row.departure }, options);
     }
-    if (mode === 'bus') {
-      const service: BusService = {
-        mode,
-        ...fields,
-        route: departure.route ?? '',
-        arrivals: board.departures.filter(
-          ({ route }) => route === departure.route
-        ),
-      };
-      return ok(await encodeBody(service));
-    }
-    const history = await guardQuery(() =>
-      flightHistory.listStatusChanges(serviceId)
-    );
-    if (history.isErr()) return err(history.error);
-    const service: FlightService = {
-      mode,
-      ...fields,
-      airline: departure.operator,
-      statusHistory: history.value,
-    };
-    return ok(await encodeBody(service));
+    const body =
+      row.serviceBodies.get(serviceId) ??
+      (await encodeBody(await deriveService(row, location)));
+    row.serviceBodies.set(serviceId, body);
+    return ok(body);
   };
 }

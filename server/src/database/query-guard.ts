@@ -5,7 +5,6 @@ import {
   handleAll,
   timeout,
   TimeoutStrategy,
-  wrap,
 } from 'cockatiel';
 import type { FastifyBaseLogger } from 'fastify';
 import { err, ok } from 'neverthrow';
@@ -13,7 +12,7 @@ import { err, ok } from 'neverthrow';
 import { ApiError, type ApiResult } from '../api-error';
 import { describeError } from '../describe-error';
 
-const QUERY_TIMEOUT_MS = 1.5 * SECOND_MS;
+const QUERY_TIMEOUT_MS = 2 * SECOND_MS;
 const RETRY_INTERVAL_MS = SECOND_MS;
 const MAX_CONSECUTIVE_FAILURE_COUNT = 2;
 
@@ -37,17 +36,17 @@ export function createQueryGuard(logger: FastifyBaseLogger): GuardQuery {
     )
   );
   breaker.onReset(() => logger.info('Database is available again'));
-  const policy = wrap(
-    breaker,
-    timeout(QUERY_TIMEOUT_MS, {
-      strategy: TimeoutStrategy.Aggressive,
-      abortOnReturn: false,
-    })
-  );
+  const timeoutPolicy = timeout(QUERY_TIMEOUT_MS, {
+    strategy: TimeoutStrategy.Aggressive,
+    abortOnReturn: false,
+  });
 
   return (executeQuery) =>
-    policy.execute(executeQuery).then(
-      (value) => ok(value),
-      () => err(new ApiError('database_unavailable', 'Database is unavailable'))
-    );
+    breaker
+      .execute(() => timeoutPolicy.execute(executeQuery))
+      .then(
+        (value) => ok(value),
+        () =>
+          err(new ApiError('database_unavailable', 'Database is unavailable'))
+      );
 }

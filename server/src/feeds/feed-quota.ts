@@ -69,7 +69,10 @@ export function createFeedQuota({
     const startAt = sql`greatest(now(), feed_usage.last_request_at + ${toInterval(intervalMs)})`;
     const { rows } = await sql<{ count: number; delay_ms: number | null }>`
       with reservation as (
-        insert into feed_usage values (${feedName}, ${usage.date}, 1, now())
+        insert into feed_usage
+        select ${feedName}, ${usage.date}, 1, now()
+        -- Every request of a feed locks this row, so none waits for the disk.
+        from set_config('synchronous_commit', 'off', true)
         on conflict (feed_name, usage_date) do update
           set request_count = feed_usage.request_count + 1,
             last_request_at = ${startAt}

@@ -1,8 +1,11 @@
 import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS, SECOND_MS } from '@rightaway/contract';
 import type { FastifyInstance, FastifyReply } from 'fastify';
+import { sql } from 'kysely';
 
 import { ApiError } from '../api-error';
+import type { Database } from '../database/database';
+import type { GuardQuery } from '../database/query-guard';
 
 /** After the feeds' own deadline and before the app's 10 s timeout. */
 const RESPONSE_TIMEOUT_MS = 9 * SECOND_MS;
@@ -61,5 +64,19 @@ export function addResponseDeadline(server: FastifyInstance): void {
     const timer = setTimeout(sendTimeoutError, RESPONSE_TIMEOUT_MS, reply);
     reply.raw.on('close', () => clearTimeout(timer));
     done();
+  });
+}
+
+/** Refuses a request early unless the database answers. */
+export function addDatabaseCheck(
+  server: FastifyInstance,
+  {
+    database,
+    guardQuery,
+  }: { readonly database: Database; readonly guardQuery: GuardQuery }
+): void {
+  server.addHook('preHandler', async () => {
+    const result = await guardQuery(() => sql`select 1`.execute(database));
+    if (result.isErr()) throw result.error;
   });
 }

@@ -11,13 +11,19 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import {
   type BoardDependencies,
   createBoardReader,
+  type ReadOptions,
 } from '../boards/board-reader';
 import { createServiceReader } from '../boards/service-reader';
+import { FEED_TIMEOUT_MS } from '../feeds/feed';
 import { sendBodyResult } from '../http/encoded-body';
 
-/** The app sends `Cache-Control: no-cache` on pull-to-refresh. */
-function isRefreshRequest({ headers }: FastifyRequest): boolean {
-  return /\bno-cache\b/i.test(headers['cache-control'] ?? '');
+function getReadOptions({ headers }: FastifyRequest): ReadOptions {
+  return {
+    // The app sends this header on pull-to-refresh.
+    isRefresh: /\bno-cache\b/i.test(headers['cache-control'] ?? ''),
+    // Shared by every lookup and provider call of the request.
+    deadlineMs: Date.now() + FEED_TIMEOUT_MS,
+  };
 }
 
 export function registerBoardRoutes(
@@ -34,10 +40,9 @@ export function registerBoardRoutes(
       response: { 200: boardSchema, default: apiErrorSchema },
     },
     async handler(request, reply) {
-      const isRefresh = isRefreshRequest(request);
       return sendBodyResult(
         reply,
-        await readBoard(request.query, { isRefresh })
+        await readBoard(request.query, getReadOptions(request))
       );
     },
   });
@@ -49,10 +54,9 @@ export function registerBoardRoutes(
       response: { 200: serviceSchema, default: apiErrorSchema },
     },
     async handler(request, reply) {
-      const isRefresh = isRefreshRequest(request);
       return sendBodyResult(
         reply,
-        await readService(request.query, { isRefresh })
+        await readService(request.query, getReadOptions(request))
       );
     },
   });

@@ -58,7 +58,7 @@ function isLondonTerminus({ name }: Stop): boolean {
   return name.startsWith('London ');
 }
 
-/** Returns the operator with most lines at `stop`; of equals, the slowest. */
+/** Returns the operator with most lines at `stop`; of equals, the last. */
 function findMainOperator(
   stop: Stop,
   lines: readonly Line[]
@@ -66,7 +66,7 @@ function findMainOperator(
   const operators = lines
     .filter(({ stops }) => stops.includes(stop))
     .map(({ operator }) => operator)
-    .sort((first, second) => first.speedKmh - second.speedKmh);
+    .reverse();
   return findMinimum(
     operators,
     ({ code }) => -operators.filter((other) => other.code === code).length

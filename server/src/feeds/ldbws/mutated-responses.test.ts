@@ -9,14 +9,14 @@ import {
   MUTATION_RUN_OPTIONS,
 } from '../testing/response-mutation';
 import {
+  boardAdapter,
   createGroup,
   createResponse,
   createRow,
   createServiceQuery,
   NOW,
-  boardAdapter,
-  STATION,
   serviceAdapter,
+  STATION,
 } from './testing/fixtures';
 
 const BOARD = createResponse({

@@ -32,7 +32,8 @@ export interface FeedTimes {
 }
 
 function isClockTime(text: string | undefined): text is `${number}:${number}` {
-  return clockTimeSchema.safeParse(text).success;
+  // A failed parse is slow, and most rows are on time.
+  return text !== ON_TIME && clockTimeSchema.safeParse(text).success;
 }
 
 /** Whether `reported` states a time, unlike "No report" or "Delayed". */

@@ -6,8 +6,8 @@ import Papa from 'papaparse';
 const MAX_ROW_LENGTH = 1_000_000;
 
 /**
- * Yields the rows of each text chunk. Text that ends with a line feed ends with
- * one blank row. Throws on a quote that would merge rows.
+ * Yields the rows of each text chunk. The last batch holds only the row that
+ * has no line feed, if any. Throws on a quote that would merge rows.
  */
 export function parseRows(
   textChunks: AsyncIterable<string>,

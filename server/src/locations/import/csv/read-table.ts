@@ -58,9 +58,9 @@ export async function* readTable<Item extends object>(
     const text = prependChunk(head, textChunks);
     for await (const rows of parseRows(text, header.delimiter)) {
       const items: Item[] = [];
+      isLastRowIncomplete = false;
       for (const cells of rows) {
         rowNumber += 1;
-        isLastRowIncomplete = false;
         const cellCount = countCells(cells);
         if (rowNumber <= header.rowNumber || cellCount === 0) continue;
 

@@ -16,9 +16,13 @@ export function parseDecimal(text: string): number {
   return text === '' ? NaN : Number(text.replace(',', '.').replace('−', '-'));
 }
 
-/** For counts and metres, where "1,234" and "1.234" both mean 1234. */
+/** For whole numbers, where "1,234" and "1.234" both mean 1234. */
+export function removeDigitGrouping(text: string): string {
+  return text.replace(/(?<=\b\d{1,3})[\s,.'’](?=\d{3}\b)/g, '');
+}
+
 export function parseGroupedNumber(text: string): number {
-  return parseDecimal(text.replace(/(?<=\b\d{1,3})[\s,.'’](?=\d{3}\b)/g, ''));
+  return parseDecimal(removeDigitGrouping(text));
 }
 
 /** Throws for a code that a spreadsheet has rounded, since its digits are lost. */

@@ -7,6 +7,7 @@ import {
   normalizeText,
   parseDecimal,
   parseLocation,
+  removeDigitGrouping,
 } from './parse-cells';
 
 const MAX_SLUG_LENGTH = 50;
@@ -31,7 +32,8 @@ export const translinkStopsFormat = defineTableFormat({
     lon: ['Longitude'],
   },
   parseRow: (getCell) => {
-    const code = getCell('code');
+    // The workbook stores codes as numbers, which a spreadsheet may format.
+    const code = removeDigitGrouping(getCell('code')).replace(/[.,]0+$/, '');
     if (!isAtcoCode(code) || !isTranslinkLocation({ mode: 'bus', code })) {
       return 'invalid code';
     }

@@ -17,13 +17,13 @@ export const COVERAGE_FILE_NAME = 'street-coverage.bin';
  * an empty tile archive and coverage unless `assetDirectory` holds both.
  */
 export async function ensureMapAssets(
-  assetDirectory: string = ASSET_DIRECTORY,
+  assetDirectory: string = ASSET_DIRECTORY
 ): Promise<void> {
   await cp(
     createRequire(import.meta.url).resolve(
-      `maplibre-gl/dist/${WORKER_FILE_NAME}`,
+      `maplibre-gl/dist/${WORKER_FILE_NAME}`
     ),
-    path.join(PROJECT_DIRECTORY, 'public/generated', WORKER_FILE_NAME),
+    path.join(PROJECT_DIRECTORY, 'public/generated', WORKER_FILE_NAME)
   );
 
   const archivePath = path.join(assetDirectory, ARCHIVE_FILE_NAME);
@@ -38,7 +38,7 @@ export async function ensureMapAssets(
 
 /** Returns whether `assetDirectory` holds an archive built by `map:build`. */
 export async function hasStreetTiles(
-  assetDirectory: string = ASSET_DIRECTORY,
+  assetDirectory: string = ASSET_DIRECTORY
 ): Promise<boolean> {
   const archivePath = path.join(assetDirectory, ARCHIVE_FILE_NAME);
   return existsSync(archivePath) && (await stat(archivePath)).size > 0;

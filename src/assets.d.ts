@@ -3,3 +3,11 @@ declare module '*.bin' {
   const assetModule: number;
   export default assetModule;
 }
+
+declare module '*.pbf' {
+  export { default } from '*.bin';
+}
+
+declare module '*.pmtiles' {
+  export { default } from '*.bin';
+}

@@ -106,6 +106,13 @@ describe('stop resolution', () => {
   it.each([
     ['an unknown stop', UNKNOWN_STOP],
     [
+      'an unknown stop with an empty event list',
+      createJsonResponse({
+        systemMessages: [{ type: 'error' }],
+        stopEvents: [],
+      }),
+    ],
+    [
       'the departures of a distant stop',
       createJsonResponse({
         locations: [createStop({ coord: [55, -7.3] })],

@@ -42,11 +42,14 @@ export function selectPlannerId(
 
 /** EFA answers an unknown or ambiguous stop with HTTP 200 and no events. */
 export function isMonitorForLocation(
-  { locations, stopEvents }: EfaDepartureMonitor,
+  { locations, stopEvents, systemMessages }: EfaDepartureMonitor,
   location: Location
 ): boolean {
   const hasEvents = Boolean(stopEvents?.length);
-  if (locations.length === 0) return Array.isArray(stopEvents);
+  if (locations.length === 0) {
+    const hasError = systemMessages.some(({ type }) => type === 'error');
+    return hasEvents || (Array.isArray(stopEvents) && !hasError);
+  }
   return (
     (hasEvents || locations.length === 1) &&
     locations.some((candidate) => isMatchingStop(candidate, location))

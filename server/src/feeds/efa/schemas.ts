@@ -75,6 +75,7 @@ export const stopFinderSchema = z.object({
 });
 
 export const departureMonitorSchema = stopFinderSchema.extend({
+  systemMessages: createLenientListSchema(z.object({ type: z.string() })),
   stopEvents: createRowListSchema(stopEventSchema).nullish(),
 });
 export type EfaDepartureMonitor = z.infer<typeof departureMonitorSchema>;

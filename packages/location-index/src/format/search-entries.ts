@@ -4,13 +4,15 @@ import type { Task } from '../run-task';
 import { splitWords } from '../text/normalize-text';
 import { expandSaintOrStreet } from '../text/synonyms';
 
-/** An entry's flags hold the bit of its mode, and `ALIAS_FLAG` for an alias. */
+/** An entry's flags hold the bit of its mode, and at most one other flag. */
 export const MODE_FLAGS: Readonly<Record<Mode, number>> = {
   train: 1,
   air: 2,
   bus: 4,
 };
 export const ALIAS_FLAG = 8;
+/** A station name's part in parentheses, if any, is indexed as its locality. */
+export const QUALIFIED_FLAG = 16;
 
 /** One searchable name of consecutive rows, such as both sides of a road. */
 export interface SearchEntry {
@@ -60,14 +62,18 @@ export function* listSearchEntries(
     if (hasSameText(location, rows[row + 1])) continue;
     const { mode, name, locality, parentLocality, aliases = [] } = location;
     const isBusStop = mode === 'bus';
+    const [shortName = name, qualifier] = isBusStop ? [] : name.split(/\((.*)/);
     const entry = {
       firstRow,
       rowCount: row + 1 - firstRow,
-      flags: MODE_FLAGS[mode],
+      flags: MODE_FLAGS[mode] | (qualifier ? QUALIFIED_FLAG : 0),
       nameTerms: isBusStop
         ? listTerms(name)
-        : expandSaintOrStreet(splitWords(name), true),
-      localityTerms: listTerms(locality).concat(listTerms(parentLocality)),
+        : expandSaintOrStreet(splitWords(shortName), true),
+      localityTerms: listTerms(qualifier).concat(
+        listTerms(locality),
+        listTerms(parentLocality)
+      ),
     };
     entries.push(entry);
     for (const alias of aliases.concat(
@@ -75,7 +81,7 @@ export function* listSearchEntries(
     )) {
       entries.push({
         ...entry,
-        flags: entry.flags | ALIAS_FLAG,
+        flags: MODE_FLAGS[mode] | ALIAS_FLAG,
         nameTerms: listTerms(alias),
       });
     }

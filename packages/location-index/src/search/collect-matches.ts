@@ -5,7 +5,7 @@ import { matchTerms, type TermMatch } from './match-terms';
 import {
   createEntryMatcher,
   EXACT_NAME,
-  getTier,
+  getTiers,
   MAX_WORD_COUNT,
   NAME_PREFIX,
 } from './relevance';
@@ -83,11 +83,12 @@ export function createMatchCollector(table: TermTable): CollectMatches {
         const firstRow = entryFirstRows[entry] ?? 0;
         const bestLevel =
           entryNameLengths[entry] === wordCount ? EXACT_NAME : NAME_PREFIX;
-        if (!isCompetitive(getTier(flags, bestLevel), firstRow)) continue;
+        const tiers = getTiers(flags);
+        if (!isCompetitive(tiers[bestLevel] ?? 0, firstRow)) continue;
 
         const matchLevel = getMatchLevel(entry);
         if (matchLevel > worstMatchLevel) continue;
-        const tier = getTier(flags, matchLevel);
+        const tier = tiers[matchLevel] ?? 0;
         const endRow = firstRow + (entryRowCounts[entry] ?? 0);
         for (let row = firstRow; row < endRow; row += 1) addRow(tier, row);
       }

@@ -1,7 +1,7 @@
 import { MODE_FLAGS } from '../format/search-entries';
 import {
   EXACT_NAME,
-  LOCALITY_WORDS,
+  LOCALITY_PREFIX,
   MAX_WORD_COUNT,
   NAME_PHRASE,
 } from './relevance';
@@ -37,12 +37,20 @@ const MIN_FUZZY_QUERY_LENGTH = 3;
 
 function createWords(
   texts: readonly string[],
-  override?: { index: number; matching: QueryWord['matching'] }
+  wholeWordIndex = -1
 ): QueryWord[] {
-  return texts.map((text, index) => ({
+  return texts.slice(0, MAX_WORD_COUNT).map((text, index) => ({
     text,
-    matching: index === override?.index ? override.matching : 'prefix',
+    matching: index === wholeWordIndex ? 'whole' : 'prefix',
   }));
+}
+
+function readLiterally(texts: readonly string[]): Interpretation {
+  return {
+    words: createWords(texts),
+    modeFlags: ALL_MODE_FLAGS,
+    worstMatchLevel: LOCALITY_PREFIX,
+  };
 }
 
 /** Reads "york station" as the station York. */
@@ -59,13 +67,10 @@ function omitDescriptors(texts: readonly string[]): Interpretation[] {
     const isSuffix = nameTexts.every((text, index) => text === texts[index]);
     return {
       // Without a whole last word, "bus station" would find Bushey.
-      words: createWords(nameTexts, {
-        index: nameTexts.length - 1,
-        matching: 'whole',
-      }),
+      words: createWords(nameTexts, nameTexts.length - 1),
       modeFlags,
       // "station road" is a street, not every station with Road in its name.
-      worstMatchLevel: isSuffix ? LOCALITY_WORDS : EXACT_NAME,
+      worstMatchLevel: isSuffix ? LOCALITY_PREFIX : EXACT_NAME,
     };
   });
 }
@@ -79,7 +84,6 @@ function joinWords(texts: readonly string[]): Interpretation[] {
 
 /** Reads "oxfordcircus" as Oxford Circus, trying a space at each position. */
 function insertSpace(texts: readonly string[]): Interpretation[] {
-  if (texts.length === MAX_WORD_COUNT) return [];
   return texts.flatMap((text, index) =>
     Array.from({ length: text.length - 1 }, (_, position) => ({
       words: createWords(
@@ -89,7 +93,7 @@ function insertSpace(texts: readonly string[]): Interpretation[] {
           text.slice(position + 1),
           ...texts.slice(index + 1),
         ],
-        { index, matching: 'whole' }
+        index
       ),
       modeFlags: ALL_MODE_FLAGS,
       worstMatchLevel: NAME_PHRASE,
@@ -97,15 +101,22 @@ function insertSpace(texts: readonly string[]): Interpretation[] {
   );
 }
 
+/** Reads "heathrow t5" as Heathrow Terminal 5. */
+function expandTerminal(texts: readonly string[]): Interpretation[] {
+  const expandedTexts = texts.flatMap((text) =>
+    /^t\d$/.test(text) ? ['terminal', text.slice(1)] : text
+  );
+  return expandedTexts.length > texts.length
+    ? [readLiterally(expandedTexts)]
+    : [];
+}
+
 export function listInterpretations(
   texts: readonly string[]
 ): Interpretation[] {
   return [
-    {
-      words: createWords(texts),
-      modeFlags: ALL_MODE_FLAGS,
-      worstMatchLevel: LOCALITY_WORDS,
-    },
+    readLiterally(texts),
+    ...expandTerminal(texts),
     ...omitDescriptors(texts),
     ...joinWords(texts),
   ];
@@ -125,4 +136,16 @@ export function listCorrections(texts: readonly string[]): Interpretation[] {
       }))
   );
   return [...misspellings, ...insertSpace(texts)];
+}
+
+/** Reads "hull paragon" as Hull: a station's exact name, and further words. */
+export function listTruncations(texts: readonly string[]): Interpretation[] {
+  return texts
+    .slice(1)
+    .flatMap((_, index) => [texts.slice(0, index + 1), texts.slice(index + 1)])
+    .map((nameTexts) => ({
+      words: createWords(nameTexts),
+      modeFlags: STATION_FLAGS,
+      worstMatchLevel: EXACT_NAME,
+    }));
 }

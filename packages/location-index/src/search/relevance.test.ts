@@ -58,18 +58,24 @@ it('lists both the station and the airport that share a code', () => {
   expect(searchIds('man').slice(0, 2)).toEqual(['train-MAN', 'air-MAN']);
 });
 
-it('lists exact names, then stations, then bus stops by name and locality', () => {
+it('lists exact names, other names, localities, then locality prefixes', () => {
   expect(searchIds('york')).toEqual([
     'train-YRK',
     'bus-3290A',
-    'air-LBA',
     'bus-3290B',
     'bus-3290C',
+    'air-LBA',
   ]);
+});
+
+it('ignores words around the exact name of a station as a last resort', () => {
+  expect(searchIds('newcastle upon tyne')).toEqual(['train-NCL']);
+  expect(searchIds('london bushey')).toEqual(['train-BSH']);
 });
 
 it('lists the busier station first wherever its name has the words', () => {
   expect(searchIds('waterl')).toEqual(['train-WAT', 'train-WLO']);
+  expect(searchIds('waterloo')).toEqual(['train-WAT', 'train-WLO']);
 });
 
 it('lists stations first, and shorter names first, without rank weights', () => {

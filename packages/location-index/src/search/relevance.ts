@@ -1,4 +1,8 @@
-import { ALIAS_FLAG, MODE_FLAGS } from '../format/search-entries';
+import {
+  ALIAS_FLAG,
+  MODE_FLAGS,
+  QUALIFIED_FLAG,
+} from '../format/search-entries';
 import type { TermTable } from '../format/term-table';
 
 // Match levels, best first. The examples match High Street Library, Oxford.
@@ -12,20 +16,24 @@ export const NAME_PREFIX = 2;
 export const NAME_PHRASE = 3;
 /** "oxford high street library" */
 const NAME_AND_LOCALITY = 4;
+/** "lib oxford" */
+const NAME_WORDS_AND_LOCALITY = 5;
 /** "high lib" */
-const NAME_WORDS = 5;
-/** "library oxford" */
-const NAME_AND_LOCALITY_WORDS = 6;
-/** "oxford" */
-export const LOCALITY_WORDS = 7;
-const NO_MATCH = 8;
+const NAME_WORDS = 6;
+/** "lib oxf" or "oxford" */
+const LOCALITY_WORDS = 7;
+/** "oxf" */
+export const LOCALITY_PREFIX = 8;
+const NO_MATCH = 9;
 
 // Results sort by ascending tier. Each array maps a match level to its tier.
 export const EXACT_CODE_TIER = 0;
-const STATION_TIERS = [1, 2, 3, 3, 3, 6, 7, 7];
-const ALIAS_TIERS = [4, 8, 8, 8, 8, 8, 8, 8];
-const BUS_STOP_TIERS = [5, 9, 10, 11, 12, 13, 14, 15];
-export const CODE_PREFIX_TIER = 16;
+const STATION_TIERS = [1, 2, 3, 3, 3, 6, 6, 7, 16];
+/** "waterloo" is no more exact for Waterloo (Merseyside) than for London's. */
+const QUALIFIED_STATION_TIERS = [3, 3, 3, 3, 3, 6, 6, 7, 16];
+const ALIAS_TIERS = [4, 8, 8, 8, 8, 8, 8, 8, 16];
+const BUS_STOP_TIERS = [5, 9, 10, 11, 12, 13, 14, 15, 17];
+export const CODE_PREFIX_TIER = 18;
 
 /**
  * In a term's mask, bit `i` says that query word `i` matches the term, and
@@ -33,10 +41,10 @@ export const CODE_PREFIX_TIER = 16;
  */
 export const MAX_WORD_COUNT = 15;
 
-export function getTier(entryFlags: number, matchLevel: number): number {
-  const stationTiers = entryFlags & ALIAS_FLAG ? ALIAS_TIERS : STATION_TIERS;
-  const tiers = entryFlags & MODE_FLAGS.bus ? BUS_STOP_TIERS : stationTiers;
-  return tiers[matchLevel] ?? Infinity;
+export function getTiers(entryFlags: number): readonly number[] {
+  if (entryFlags & MODE_FLAGS.bus) return BUS_STOP_TIERS;
+  if (entryFlags & ALIAS_FLAG) return ALIAS_TIERS;
+  return entryFlags & QUALIFIED_FLAG ? QUALIFIED_STATION_TIERS : STATION_TIERS;
 }
 
 /** Returns a function that gives an entry's match level without reading text. */
@@ -50,14 +58,19 @@ export function createEntryMatcher(
   return (entry) => {
     const start = entryTermOffsets[entry] ?? 0;
     const end = entryTermOffsets[entry + 1] ?? 0;
-    let entryMask = 0;
-    for (let index = start; index < end; index += 1) {
-      entryMask |= termMasks[entryTerms[index] ?? 0] ?? 0;
-    }
-    if ((entryMask & allWords) !== allWords) return NO_MATCH;
-
     const nameLength = entryNameLengths[entry] ?? 0;
     let nameMask = 0;
+    let localityMask = 0;
+    for (let index = start; index < end; index += 1) {
+      const mask = termMasks[entryTerms[index] ?? 0] ?? 0;
+      if (index < start + nameLength) nameMask |= mask;
+      else localityMask |= mask;
+    }
+    if (((nameMask | localityMask) & allWords) !== allWords) return NO_MATCH;
+    const hasLocalityWord = localityMask >> MAX_WORD_COUNT !== 0;
+    if (nameMask === 0)
+      return hasLocalityWord ? LOCALITY_WORDS : LOCALITY_PREFIX;
+
     let matchedTermCount = 0;
     let phraseLevel = NO_MATCH;
     // Shift-and states: the query within the name, the name within the query.
@@ -65,7 +78,6 @@ export function createEntryMatcher(
     let nameInQuery = -1;
     for (let position = 0; position < nameLength; position += 1) {
       const mask = termMasks[entryTerms[start + position] ?? 0] ?? 0;
-      nameMask |= mask;
       if (mask !== 0) matchedTermCount += 1;
       queryInName = ((queryInName << 1) | 1) & mask & allWords;
       nameInQuery = (nameInQuery & (mask >> MAX_WORD_COUNT)) << 1;
@@ -74,7 +86,6 @@ export function createEntryMatcher(
       }
     }
 
-    if (nameMask === 0) return LOCALITY_WORDS;
     const hasEveryWord =
       (nameMask & allWords) === allWords && matchedTermCount >= wordCount;
     if (
@@ -86,6 +97,7 @@ export function createEntryMatcher(
     }
     if (phraseLevel !== NO_MATCH) return phraseLevel;
     if (nameInQuery !== 0) return NAME_AND_LOCALITY;
-    return hasEveryWord ? NAME_WORDS : NAME_AND_LOCALITY_WORDS;
+    if (hasLocalityWord) return NAME_WORDS_AND_LOCALITY;
+    return hasEveryWord ? NAME_WORDS : LOCALITY_WORDS;
   };
 }

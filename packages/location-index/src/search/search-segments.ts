@@ -10,6 +10,7 @@ import {
   type Interpretation,
   listCorrections,
   listInterpretations,
+  listTruncations,
 } from './interpret-query';
 import { MAX_WORD_COUNT } from './relevance';
 
@@ -67,7 +68,9 @@ export function searchSegments(
     listInterpretations(words),
     isCode ? unspacedQuery : undefined
   );
-  return locations.length > 0
-    ? locations
-    : findLocations(listCorrections(words));
+  if (locations.length > 0) return locations;
+  const corrections = findLocations(listCorrections(words));
+  return corrections.length > 0
+    ? corrections
+    : findLocations(listTruncations(words));
 }

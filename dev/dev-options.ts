@@ -9,6 +9,9 @@ export interface DevOptions {
   readonly isLan: boolean;
   /** The name under which the app reaches this machine. */
   readonly hostname: string;
+  readonly databaseName: string;
+  /** The directory of the national location files, in place of the sample. */
+  readonly dataDirectory: string | undefined;
   readonly apiPort: number;
   readonly fakeFeedPort: number;
   readonly expoPort: number;
@@ -34,9 +37,14 @@ async function parseFreePort(
 
 /** Reads the command line, and throws if a port is invalid or in use. */
 export async function readDevOptions(): Promise<DevOptions> {
+  const dataDirectory = process.env.LOCATION_DATA_DIRECTORY || undefined;
   const { values } = parseArgs({
     options: {
       lan: { type: 'boolean', default: false },
+      database: {
+        type: 'string',
+        default: dataDirectory ? 'rightaway_dev_national' : 'rightaway_dev',
+      },
       'api-port': { type: 'string', default: '3000' },
       'feeds-port': { type: 'string', default: '3001' },
       'expo-port': { type: 'string', default: '8081' },
@@ -47,6 +55,8 @@ export async function readDevOptions(): Promise<DevOptions> {
     hostname: values.lan
       ? process.env.REACT_NATIVE_PACKAGER_HOSTNAME || getLanAddress()
       : 'localhost',
+    databaseName: values.database,
+    dataDirectory,
     apiPort: await parseFreePort('api-port', values['api-port']),
     fakeFeedPort: await parseFreePort('feeds-port', values['feeds-port']),
     expoPort: await parseFreePort('expo-port', values['expo-port']),

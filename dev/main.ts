@@ -1,5 +1,6 @@
 /**
- * Usage: npm run dev -- [--lan] [--api-port N] [--feeds-port N] [--expo-port N]
+ * Usage: npm run dev -- [--lan] [--database NAME]
+ *                       [--api-port N] [--feeds-port N] [--expo-port N]
  *
  * Prepares the development database and the generated assets, then runs the
  * fake feeds, the API server and Expo until it is interrupted.
@@ -20,10 +21,10 @@ import { seedLocations } from './sample-locations/seed-locations';
 import { startBackend } from './start-backend';
 import { startExpo } from './start-expo';
 
-async function prepareLocations(dataDirectory?: string): Promise<Database> {
-  const databaseName = dataDirectory
-    ? 'rightaway_dev_national'
-    : 'rightaway_dev';
+async function prepareLocations({
+  databaseName,
+  dataDirectory,
+}: DevOptions): Promise<Database> {
   const { database } = await ensureDatabase(databaseName);
   console.log(
     `Loading ${dataDirectory ?? 'the sample locations'} into database ${databaseName}`
@@ -51,16 +52,9 @@ Rightaway is running. Ctrl-C stops it.
 }
 
 await runCommand(async () => {
-  // Unlike the default signal action, `process.exit` runs the exit listeners.
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => process.exit(0));
-  }
-
   const options = await readDevOptions();
   await startBackend({
-    database: await prepareLocations(
-      process.env.LOCATION_DATA_DIRECTORY || undefined
-    ),
+    database: await prepareLocations(options),
     fakeFeedPort: options.fakeFeedPort,
     environment: {
       ...process.env,

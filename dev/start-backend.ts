@@ -2,6 +2,7 @@ import { buildServer } from '@rightaway/server/build-server';
 import { parseConfig } from '@rightaway/server/config/config';
 import type { FeedName } from '@rightaway/server/config/config.types';
 import type { Database } from '@rightaway/server/database/database';
+import { startListening } from '@rightaway/server/http/start-listening';
 import { createLocationRepository } from '@rightaway/server/locations/location-repository';
 
 import { createFailureHook } from './fake-feeds/failure-hook';
@@ -94,9 +95,8 @@ export async function startBackend({
     done();
   });
 
-  const { host, port } = config.value;
   return {
-    url: await server.listen({ host, port }),
+    url: await startListening(server, config.value),
     fakeFeeds,
     resetFeeds,
     close: async () => {

@@ -2,7 +2,7 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { bundleServer } from './bundle-server';
-import { assertReleaseSources } from './bundle-sources';
+import { assertReleaseSources, readSources } from './bundle-sources';
 import { compressFiles } from './compress-files';
 import { exportApp } from './expo-cli';
 import { listFiles } from './list-files';
@@ -41,7 +41,7 @@ async function buildTarget(
     const sourceMapFiles = listFiles(outputDirectory).filter((file) =>
       file.endsWith('.map')
     );
-    assertReleaseSources(sourceMapFiles);
+    assertReleaseSources(sourceMapFiles.flatMap(readSources));
     if (target === 'web') {
       await Promise.all(sourceMapFiles.map((file) => rm(file)));
       await compressFiles(outputDirectory);

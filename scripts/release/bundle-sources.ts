@@ -16,12 +16,14 @@ function isDevelopmentSource(source: string): boolean {
     : packageName in packageJson.devDependencies;
 }
 
+/** Returns the paths of the modules that a source map lists. */
+export function readSources(sourceMapFile: string): string[] {
+  return sourceMapSchema.parse(JSON.parse(readFileSync(sourceMapFile, 'utf8')))
+    .sources;
+}
+
 /** Throws if a source is in dev/, in test support or in a devDependency. */
-export function assertReleaseSources(sourceMapFiles: readonly string[]): void {
-  const sources = sourceMapFiles.flatMap(
-    (file) =>
-      sourceMapSchema.parse(JSON.parse(readFileSync(file, 'utf8'))).sources
-  );
+export function assertReleaseSources(sources: readonly string[]): void {
   if (sources.length === 0) {
     throw new Error(
       'The bundle has no source map, so its sources are unknown.'

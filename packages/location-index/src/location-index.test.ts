@@ -127,11 +127,15 @@ describe.each([
 ])('an index %s', (_, caseArbitrary) => {
   function assertForEach(inputsArbitrary, checkInput) {
     return fc.assert(
-      fc.property(caseArbitrary, inputsArbitrary, async (testCase, inputs) => {
-        const index = await testCase.openIndex();
-        for (const input of inputs)
-          checkInput(index, testCase.locations, input);
-      }),
+      fc.asyncProperty(
+        caseArbitrary,
+        inputsArbitrary,
+        async (testCase, inputs) => {
+          const index = await testCase.openIndex();
+          for (const input of inputs)
+            checkInput(index, testCase.locations, input);
+        }
+      ),
       PARAMETERS
     );
   }

@@ -59,11 +59,13 @@ export function openSegment(
         }
       }
 
-      for (const interpretation of interpretations) {
-        const commonFlags = interpretation.modeFlags & modeFlags;
-        if (commonFlags === 0) continue;
-        collectMatches({ ...interpretation, modeFlags: commonFlags }, topRows);
-      }
+      collectMatches(
+        interpretations.map((interpretation) => ({
+          ...interpretation,
+          modeFlags: interpretation.modeFlags & modeFlags,
+        })),
+        topRows
+      );
       if (code) addRows(EXACT_CODE_TIER, rowTable.findRowsByCode(code));
       if (code && topRows.isCompetitive(CODE_PREFIX_TIER, 0)) {
         addRows(CODE_PREFIX_TIER, rowTable.findRowsByCodePrefix(code));

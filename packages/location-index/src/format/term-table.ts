@@ -5,7 +5,6 @@ import {
   encodeIntegers,
   encodeStrings,
   type GetColumn,
-  openStrings,
 } from './columns';
 import type { SortedKeys } from './ordering';
 import { MODE_FLAGS, type SearchEntry } from './search-entries';
@@ -84,12 +83,18 @@ export function* encodeTermTable(
 }
 
 export function openTermTable(getColumn: GetColumn): TermTable {
-  const readTerm = openStrings(getColumn, 'terms');
+  // Terms are ASCII, so their byte offsets are also string offsets.
+  const termText = new TextDecoder().decode(getColumn('terms'));
+  const termOffsets = getColumn('terms.offsets');
   const postingOffsets = getColumn('postings.offsets');
   const entryTerms = getColumn('entryTerms');
   const entryTermOffsets = getColumn('entryTerms.offsets');
   const entryFlags = getColumn('entryFlags');
   let stationTerms: Map<number, string> | undefined;
+
+  function readTerm(id: number): string {
+    return termText.slice(termOffsets[id], termOffsets[id + 1]);
+  }
 
   function readStationTerms(): Map<number, string> {
     const firstBusEntry = entryFlags.findIndex(

@@ -1,7 +1,7 @@
 import { MODE_FLAGS } from '../format/search-entries';
 import type { TermTable } from '../format/term-table';
 import type { Interpretation } from './interpret-query';
-import { matchTerms, type TermMatch } from './match-terms';
+import { createTermMatcher, type TermMatch } from './match-terms';
 import {
   createEntryMatcher,
   EXACT_NAME,
@@ -12,7 +12,7 @@ import {
 import type { TopRows } from './top-rows';
 
 type CollectMatches = (
-  interpretation: Interpretation,
+  interpretations: readonly Interpretation[],
   topRows: TopRows
 ) => void;
 
@@ -20,7 +20,6 @@ function fillTermMasks(
   termMasks: Uint32Array,
   matchesByWord: readonly TermMatch[][]
 ): void {
-  termMasks.fill(0);
   matchesByWord.forEach((matches, wordIndex) => {
     for (const { start, end, isWhole } of matches) {
       const mask = (isWhole ? (1 << MAX_WORD_COUNT) | 1 : 1) << wordIndex;
@@ -31,11 +30,11 @@ function fillTermMasks(
   });
 }
 
-/** Returns the term ids of the word that has the fewest postings. */
-function selectRarestTerms(
+/** Returns the matches of the word that has the fewest postings. */
+function selectRarestWord(
   { postingOffsets }: TermTable,
   matchesByWord: readonly TermMatch[][]
-): Set<number> {
+): TermMatch[] {
   const postingCounts = matchesByWord.map((matches) =>
     matches.reduce(
       (total, { start, end }) =>
@@ -43,16 +42,11 @@ function selectRarestTerms(
       0
     )
   );
-  const wordIndex = postingCounts.indexOf(Math.min(...postingCounts));
-  const terms = new Set<number>();
-  for (const { start, end } of matchesByWord[wordIndex] ?? []) {
-    for (let term = start; term < end; term += 1) terms.add(term);
-  }
-  return terms;
+  return matchesByWord[postingCounts.indexOf(Math.min(...postingCounts))] ?? [];
 }
 
 /**
- * Returns a function that adds an interpretation's matches to `topRows`. It
+ * Returns a function that adds the matches of interpretations to `topRows`. It
  * takes candidates from the rarest word and checks the others per candidate.
  */
 export function createMatchCollector(table: TermTable): CollectMatches {
@@ -60,31 +54,35 @@ export function createMatchCollector(table: TermTable): CollectMatches {
   const { entryFlags, entryFirstRows, entryRowCounts } = table;
   const termMasks = new Uint32Array(table.terms.length);
 
-  return ({ words, modeFlags, worstMatchLevel }, { addRow, isCompetitive }) => {
-    const matchesByWord: TermMatch[][] = [];
-    for (const word of words) {
-      const matches = matchTerms(table, word);
-      if (matches.length === 0) return;
-      matchesByWord.push(matches);
-    }
-    fillTermMasks(termMasks, matchesByWord);
+  function scanPostings(
+    { start, end, isWhole }: TermMatch,
+    { words, modeFlags, worstMatchLevel }: Interpretation,
+    { addRow, isCompetitive }: TopRows
+  ): void {
     const wordCount = words.length;
     const getMatchLevel = createEntryMatcher(table, { termMasks, wordCount });
-    const excludedBusFlag = MODE_FLAGS.bus & ~modeFlags;
+    const busFlag = MODE_FLAGS.bus;
+    // Bus stops come last, in rank order. Once one is skipped, only an exact
+    // name can make a later one competitive.
+    const lastEntryFlag = isWhole && modeFlags & busFlag ? 0 : busFlag;
 
-    selectRarestTerms(table, matchesByWord).forEach((term) => {
-      const end = postingOffsets[term + 1] ?? 0;
-      for (let index = postingOffsets[term] ?? 0; index < end; index += 1) {
+    for (let term = start; term < end; term += 1) {
+      const endIndex = postingOffsets[term + 1] ?? 0;
+      for (
+        let index = postingOffsets[term] ?? 0;
+        index < endIndex;
+        index += 1
+      ) {
         const entry = postings[index] ?? 0;
         const flags = entryFlags[entry] ?? 0;
-        if (flags & excludedBusFlag) break;
-        if (!(flags & modeFlags)) continue;
-
         const firstRow = entryFirstRows[entry] ?? 0;
-        const bestLevel =
-          entryNameLengths[entry] === wordCount ? EXACT_NAME : NAME_PREFIX;
         const tiers = getTiers(flags);
-        if (!isCompetitive(tiers[bestLevel] ?? 0, firstRow)) continue;
+        const canBeExact = isWhole && entryNameLengths[entry] === wordCount;
+        const bestTier = tiers[canBeExact ? EXACT_NAME : NAME_PREFIX] ?? 0;
+        if (!(flags & modeFlags && isCompetitive(bestTier, firstRow))) {
+          if (flags & lastEntryFlag) break;
+          continue;
+        }
 
         const matchLevel = getMatchLevel(entry);
         if (matchLevel > worstMatchLevel) continue;
@@ -92,6 +90,23 @@ export function createMatchCollector(table: TermTable): CollectMatches {
         const endRow = firstRow + (entryRowCounts[entry] ?? 0);
         for (let row = firstRow; row < endRow; row += 1) addRow(tier, row);
       }
-    });
+    }
+  }
+
+  return (interpretations, topRows) => {
+    const matchTerms = createTermMatcher(table);
+    for (const interpretation of interpretations) {
+      const { words, modeFlags } = interpretation;
+      if (modeFlags === 0) continue;
+      if (words.some((word) => matchTerms(word).length === 0)) continue;
+      const matchesByWord = words.map(matchTerms);
+      fillTermMasks(termMasks, matchesByWord);
+      for (const match of selectRarestWord(table, matchesByWord)) {
+        scanPostings(match, interpretation, topRows);
+      }
+      for (const { start, end } of matchesByWord.flat()) {
+        termMasks.fill(0, start, end);
+      }
+    }
   };
 }

@@ -25,7 +25,7 @@ function matchMisspeltWord(table: TermTable, text: string): TermMatch[] {
   return matches;
 }
 
-export function matchTerms(
+function matchTerms(
   table: TermTable,
   { text, matching }: QueryWord
 ): TermMatch[] {
@@ -36,15 +36,30 @@ export function matchTerms(
     if (start < end) matches.push({ start, end, isWhole });
   }
 
-  const spellings = [text, ...listSynonyms(text)];
-  for (const spelling of spellings) {
-    addRange(findEqualRange(table.terms, spelling), true);
+  const equalRange = findEqualRange(table.terms, text);
+  addRange(equalRange, true);
+  for (const synonym of listSynonyms(text)) {
+    addRange(findEqualRange(table.terms, synonym), true);
   }
   if (matching === 'prefix') {
-    addRange(findPrefixRange(table.terms, text), false);
+    const { end } = findPrefixRange(table.terms, text);
+    addRange({ start: equalRange.end, end }, false);
     for (const synonym of listPrefixSynonyms(text)) {
       addRange(findEqualRange(table.terms, synonym), false);
     }
   }
   return matches;
+}
+
+/** Caches for one search, whose interpretations share most of their words. */
+export function createTermMatcher(
+  table: TermTable
+): (word: QueryWord) => TermMatch[] {
+  const matchesByKey = new Map<string, TermMatch[]>();
+  return (word) => {
+    const key = `${word.matching} ${word.text}`;
+    const matches = matchesByKey.get(key) ?? matchTerms(table, word);
+    matchesByKey.set(key, matches);
+    return matches;
+  };
 }

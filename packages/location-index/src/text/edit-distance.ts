@@ -10,6 +10,16 @@ export function matchWithOneEdit(
   let index = 0;
   while (index < word.length && word[index] === term[index]) index += 1;
 
+  // Most terms differ in the next character too, and need no substrings.
+  if (
+    index + 1 < word.length &&
+    word[index + 1] !== term[index + 1] &&
+    word[index + 1] !== term[index] &&
+    word[index] !== term[index + 1]
+  ) {
+    return undefined;
+  }
+
   const suffix = word.slice(index + 1);
   const isReplaced = term.startsWith(suffix, index + 1);
   const isTransposed =

@@ -43,7 +43,10 @@ export function listSynonyms(word: string): string[] {
 export function listPrefixSynonyms(prefix: string): string[] {
   return SYNONYMS.filter(
     ({ spelling, synonym }) =>
-      synonym[0] === prefix[0] && spelling.startsWith(prefix)
+      synonym[0] === prefix[0] &&
+      spelling !== prefix &&
+      spelling.startsWith(prefix) &&
+      !synonym.startsWith(prefix)
   ).map(({ synonym }) => synonym);
 }
 

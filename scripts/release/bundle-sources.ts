@@ -7,7 +7,12 @@ import packageJson from '../../package.json' with { type: 'json' };
 const DEVELOPMENT_SOURCE = /(^|\/)(dev|e2e|testing)\/|\.test\.\w+$/;
 const PACKAGE_NAME = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
 
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+const plainMapSchema = z
+  .object({ sources: z.array(z.string()) })
+  .transform(({ sources }) => sources);
+const indexMapSchema = z
+  .object({ sections: z.array(z.object({ map: plainMapSchema })) })
+  .transform(({ sections }) => sections.flatMap(({ map }) => map));
 
 function isDevelopmentSource(source: string): boolean {
   const packageName = PACKAGE_NAME.exec(source)?.[1];
@@ -18,8 +23,9 @@ function isDevelopmentSource(source: string): boolean {
 
 /** Returns the paths of the modules that a source map lists. */
 export function readSources(sourceMapFile: string): string[] {
-  return sourceMapSchema.parse(JSON.parse(readFileSync(sourceMapFile, 'utf8')))
-    .sources;
+  return plainMapSchema
+    .or(indexMapSchema)
+    .parse(JSON.parse(readFileSync(sourceMapFile, 'utf8')));
 }
 
 /** Throws if a source is in dev/, in test support or in a devDependency. */

@@ -25,8 +25,9 @@
         height: 100%;
       }
       /* Drawn inside, so that a list cannot clip it. The white ring shows on
-         dark surfaces, and the black ring on amber or white ones. */
-      :focus-visible {
+         dark surfaces, and the black ring on amber or white ones. A text field
+         shows focus on its own frame. */
+      :focus-visible:not(input) {
         outline: 2px solid #fff;
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px #000;

@@ -7,6 +7,17 @@ export async function collectPageErrors(context: BrowserContext) {
     const { stack, message } = webError.error();
     pageErrors.push(stack || message);
   });
+  // Playwright's clock, a script without a URL, catches and logs the errors of
+  // timer and animation frame callbacks.
+  context.on('console', (message) => {
+    if (
+      message.type() === 'error' &&
+      message.args().length > 0 &&
+      message.location().url === ''
+    ) {
+      pageErrors.push(message.text());
+    }
+  });
   await context.addInitScript(() => {
     document.addEventListener('securitypolicyviolation', (event) => {
       throw new Error(

@@ -4,6 +4,7 @@ import { errors } from './en/errors';
 import { journeys } from './en/journeys';
 import { locations } from './en/locations';
 import { nearby } from './en/nearby';
+import { rename } from './en/rename';
 import { savedStopsEditor } from './en/saved-stops-editor';
 import { services } from './en/services';
 import { settings } from './en/settings';
@@ -16,6 +17,7 @@ export const strings = {
   journeys,
   locations,
   nearby,
+  rename,
   savedStopsEditor,
   services,
   settings,

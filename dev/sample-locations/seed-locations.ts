@@ -1,12 +1,14 @@
 import { statSync } from 'node:fs';
 
 import type { Database } from '@rightaway/server/database/database';
+import { importFiles } from '@rightaway/server/locations/import/import-files';
 import { updateDataset } from '@rightaway/server/locations/import/update-dataset';
 import {
   getLocationSource,
   LOCATION_SOURCES,
 } from '@rightaway/server/locations/location-source';
 
+import { findNationalFiles } from './national-files';
 import { listSampleLocations } from './sample-locations';
 
 export { listSampleLocations };
@@ -39,9 +41,6 @@ async function seedNationalFiles(
   database: Database,
   dataDirectory: string
 ): Promise<void> {
-  const { findNationalFiles } = await import('./national-files');
-  const { importFiles } =
-    await import('@rightaway/server/locations/import/import-files');
   const addresses = findNationalFiles(dataDirectory);
   const changedAtMs = Math.max(
     ...Object.values(addresses).map((path) => statSync(path).ctimeMs)

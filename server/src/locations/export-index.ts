@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { dirname, extname, join } from 'node:path';
+import { dirname, extname } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { fileURLToPath } from 'node:url';
@@ -9,15 +9,13 @@ import { ApiError } from '../api-error';
 import type { Database } from '../database/database';
 import { readConsistently, readLocationPages } from './read-dataset';
 
-/** Returns Node's arguments for the encoder, in the source tree or a bundle. */
+const MODULE_PATH = fileURLToPath(import.meta.url);
+
+/** The encoder lies beside this module, in the source tree and in a bundle. */
 function getEncoderArguments(): string[] {
-  const modulePath = fileURLToPath(import.meta.url);
-  const extension = extname(modulePath);
-  const entryPath = join(
-    dirname(modulePath),
-    `encode-index-process${extension}`
-  );
-  return extension === '.ts' ? ['--import', 'tsx', entryPath] : [entryPath];
+  const extension = extname(MODULE_PATH);
+  const entryFile = `encode-index-process${extension}`;
+  return extension === '.ts' ? ['--import', 'tsx', entryFile] : [entryFile];
 }
 
 /**
@@ -29,6 +27,7 @@ export async function exportLocationIndex(
   database: Database
 ): Promise<Uint8Array> {
   const encoder = spawn(process.execPath, getEncoderArguments(), {
+    cwd: dirname(MODULE_PATH),
     stdio: ['pipe', 'pipe', 'inherit'],
   });
   try {

@@ -1,4 +1,12 @@
-import Papa from 'papaparse';
+import { parse } from 'csv-parse/sync';
+
+export const CSV_OPTIONS = {
+  record_delimiter: '\n',
+  relax_column_count: true,
+  ltrim: true,
+  /** Stops an unclosed quote from buffering the rest of the file. */
+  max_record_size: 100_000,
+};
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW_NUMBER = 50;
@@ -9,9 +17,13 @@ export interface HeaderFormat<Column extends string = string> {
   readonly optionalColumns?: readonly NoInfer<Column>[];
 }
 
-export interface Header {
+interface LeadingRow {
   readonly delimiter: string;
-  readonly rowNumber: number;
+  readonly lineNumber: number;
+  readonly cells: readonly string[];
+}
+
+export interface Header extends LeadingRow {
   /** Empty cells at the end of the row do not count. */
   readonly cellCount: number;
   readonly cellIndexes: ReadonlyMap<string, number>;
@@ -27,6 +39,39 @@ export function countCells(cells: readonly string[]): number {
   return cells.findLastIndex((cell) => cell.trim() !== '') + 1;
 }
 
+function parseLeadingRows(text: string, delimiter: string): LeadingRow[] {
+  const rows: LeadingRow[] = [];
+  let lineNumber = 1;
+  parse(text, {
+    ...CSV_OPTIONS,
+    delimiter,
+    relax_quotes: true,
+    to: MAX_HEADER_ROW_NUMBER,
+    // `text` may end inside a quoted cell.
+    skip_records_with_error: true,
+    on_record: (cells, { lines }) => {
+      rows.push({ delimiter, lineNumber, cells });
+      lineNumber = lines + 1;
+      return null;
+    },
+  });
+  return rows;
+}
+
+function matchColumns(
+  cells: readonly string[],
+  columns: HeaderFormat['columns']
+): Map<string, number> {
+  const cellNames = cells.map(normalizeName);
+  const entries = Object.entries(columns).flatMap(([column, names]) => {
+    const name = names
+      .map(normalizeName)
+      .find((candidate) => cellNames.includes(candidate));
+    return name ? [[column, cellNames.indexOf(name)] as const] : [];
+  });
+  return new Map(entries);
+}
+
 /**
  * Returns the row and delimiter under which `text` names the most `columns`.
  * Throws if that row lacks a required column or repeats one.
@@ -35,45 +80,29 @@ export function findHeader(
   text: string,
   { columns, optionalColumns = [] }: HeaderFormat
 ): Header {
-  const candidates = DELIMITERS.flatMap((delimiter) =>
-    Papa.parse<string[]>(`${text}\n`, {
-      delimiter,
-      preview: MAX_HEADER_ROW_NUMBER,
-    }).data.map((cells, rowIndex) => {
-      const cellNames = cells.map(normalizeName);
-      const cellIndexes = new Map<string, number>();
-      for (const [column, names] of Object.entries(columns)) {
-        const cellIndex = names
-          .map((name) => cellNames.indexOf(normalizeName(name)))
-          .find((index) => index >= 0);
-        if (cellIndex !== undefined) cellIndexes.set(column, cellIndex);
-      }
-      return { delimiter, rowIndex, cells, cellNames, cellIndexes };
-    })
-  );
-  const { delimiter, rowIndex, cells, cellNames, cellIndexes } =
-    candidates.reduce((best, candidate) =>
-      candidate.cellIndexes.size > best.cellIndexes.size ? candidate : best
-    );
+  const [row] = DELIMITERS.flatMap((delimiter) =>
+    parseLeadingRows(text, delimiter)
+  )
+    .map((candidate) => ({
+      ...candidate,
+      cellIndexes: matchColumns(candidate.cells, columns),
+    }))
+    .sort((first, second) => second.cellIndexes.size - first.cellIndexes.size);
 
   const missingNames = Object.entries(columns)
     .filter(
       ([column]) =>
-        !optionalColumns.includes(column) && !cellIndexes.has(column)
+        !optionalColumns.includes(column) && !row?.cellIndexes.has(column)
     )
     .map(([, names]) => names[0]);
-  if (missingNames.length > 0) {
+  if (!row || missingNames.length > 0) {
     throw new Error(`the header is missing column ${missingNames.join(', ')}`);
   }
-  for (const cellIndex of cellIndexes.values()) {
+  const cellNames = row.cells.map(normalizeName);
+  for (const cellIndex of row.cellIndexes.values()) {
     if (cellNames.lastIndexOf(cellNames[cellIndex] ?? '') !== cellIndex) {
-      throw new Error(`the header repeats column ${cells[cellIndex]}`);
+      throw new Error(`the header repeats column ${row.cells[cellIndex]}`);
     }
   }
-  return {
-    delimiter,
-    rowNumber: rowIndex + 1,
-    cellCount: countCells(cells),
-    cellIndexes,
-  };
+  return { ...row, cellCount: countCells(row.cells) };
 }

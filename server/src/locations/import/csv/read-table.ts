@@ -1,10 +1,15 @@
-import { countCells, findHeader, type HeaderFormat } from './find-header';
+import {
+  countCells,
+  findHeader,
+  type Header,
+  type HeaderFormat,
+} from './find-header';
 import { parseRows } from './parse-rows';
-import { prependChunk, readText } from './read-text';
+import { readText } from './read-text';
 
 const HEADER_SEARCH_LENGTH = 32 * 1024;
 
-/** Completes "N rows skipped: ...". Starts with "invalid" for a faulty row. */
+/** Completes "N rows skipped: ...". For a faulty cell: `invalid <column>`. */
 export type SkipReason = string;
 
 export interface TableFormat<
@@ -37,6 +42,36 @@ async function readHead(textChunks: AsyncIterator<string>): Promise<string> {
   return head;
 }
 
+interface Table<Item> {
+  readonly header: Header;
+  readonly format: TableFormat<Item>;
+}
+
+/** Returns undefined for a blank row. */
+function parseCells<Item>(
+  cells: readonly string[],
+  { header, format }: Table<Item>
+): Item | SkipReason | undefined {
+  const cellCount = countCells(cells);
+  if (cellCount === 0) return undefined;
+  if (cellCount > header.cellCount) return 'too many cells';
+  return format.parseRow(
+    (column) => cells[header.cellIndexes.get(column) ?? -1]?.trim() ?? ''
+  );
+}
+
+/** Whether cells are missing, or the value in the last column is invalid. */
+function isRowCut(cells: readonly string[], table: Table<unknown>): boolean {
+  const { cellCount, cellIndexes } = table.header;
+  const item = parseCells(cells, table);
+  const [lastColumn] =
+    [...cellIndexes].find(([, index]) => index === cellCount - 1) ?? [];
+  return (
+    item !== undefined &&
+    (cells.length < cellCount || item === `invalid ${lastColumn}`)
+  );
+}
+
 /**
  * Streams the items of the CSV file at `address`, a path or URL, in batches.
  * Throws with the cause if it lacks a column, is truncated or has no item.
@@ -51,32 +86,29 @@ export async function* readTable<Item extends object>(
     const head = await readHead(textChunks);
     const header = findHeader(head.slice(0, HEADER_SEARCH_LENGTH), format);
     const skipReasons = new Set<SkipReason>();
-    let rowNumber = 0;
+    let rowNumber = header.lineNumber;
     let itemCount = 0;
-    let isLastRowIncomplete = false;
+    let lastText = head;
+    let lastCells: readonly string[] = [];
 
-    const text = prependChunk(head, textChunks);
-    for await (const rows of parseRows(text, header.delimiter)) {
+    async function* replayText(): AsyncGenerator<string> {
+      // Titles need not be valid CSV. Blank lines keep the line numbers.
+      yield head
+        .split('\n')
+        .fill('', 0, header.lineNumber - 1)
+        .join('\n');
+      for await (lastText of textChunks) yield lastText;
+    }
+
+    for await (const rows of parseRows(replayText(), header)) {
       const items: Item[] = [];
-      isLastRowIncomplete = false;
-      for (const cells of rows) {
+      for (lastCells of rows) {
         rowNumber += 1;
-        const cellCount = countCells(cells);
-        if (rowNumber <= header.rowNumber || cellCount === 0) continue;
-
-        const item =
-          cellCount > header.cellCount
-            ? 'invalid number of cells'
-            : format.parseRow(
-                (column) =>
-                  cells[header.cellIndexes.get(column) ?? -1]?.trim() ?? ''
-              );
-        isLastRowIncomplete = cells.length < header.cellCount;
+        const item = parseCells(lastCells, { header, format });
         if (typeof item === 'string') {
-          isLastRowIncomplete ||= item.startsWith('invalid');
           skipReasons.add(item);
           onSkippedRow?.(item, rowNumber);
-        } else {
+        } else if (item) {
           items.push(item);
         }
       }
@@ -85,7 +117,7 @@ export async function* readTable<Item extends object>(
       yield items;
     }
 
-    if (isLastRowIncomplete) {
+    if (!lastText.endsWith('\n') && isRowCut(lastCells, { header, format })) {
       throw new Error(`the file is truncated: it ends inside row ${rowNumber}`);
     }
     if (itemCount === 0) {

@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 
 import { describeError } from '../../../describe-error';
@@ -29,7 +29,7 @@ async function* downloadBytes(url: string): AsyncGenerator<Uint8Array> {
 }
 
 /** Yields `head`, then what remains of `rest`. */
-export async function* prependChunk<Chunk>(
+async function* prependChunk<Chunk>(
   head: Chunk,
   rest: AsyncIterable<Chunk>
 ): AsyncGenerator<Chunk> {
@@ -43,9 +43,10 @@ async function openBytes(address: string): Promise<AsyncIterable<Uint8Array>> {
     : createReadStream(address, { highWaterMark: CHUNK_BYTE_COUNT }).iterator();
   const { done, value: firstChunk } = await chunks.next();
   if (done) throw new Error('the file is empty');
-  const bytes = Readable.from(prependChunk(firstChunk, chunks));
+  const bytes = prependChunk(firstChunk, chunks);
+  // A failure of either stream reaches the reader of the last one.
   return firstChunk[0] === GZIP_FIRST_BYTE
-    ? bytes.compose(createGunzip({ chunkSize: CHUNK_BYTE_COUNT }))
+    ? pipeline(bytes, createGunzip({ chunkSize: CHUNK_BYTE_COUNT }), () => {})
     : bytes;
 }
 

@@ -19,7 +19,7 @@ export const airportsFormat = defineTableFormat({
   },
   parseRow: (getCell) => {
     if (getCell('country').toUpperCase() !== 'GB') return 'outside the UK';
-    if (!/^(y|yes|true|1)$/i.test(getCell('isScheduled'))) {
+    if (!/^(y|yes|true|1)\b/i.test(getCell('isScheduled'))) {
       return 'no scheduled service';
     }
     const code = getCell('code').toUpperCase();

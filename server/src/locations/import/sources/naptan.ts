@@ -67,7 +67,8 @@ export const naptanFormat = defineTableFormat({
     // Some rows that have both forms have a grid reference that is far out.
     let lat = parseDecimal(getCell('lat'));
     let lon = parseDecimal(getCell('lon'));
-    if ((!lat || Number.isNaN(lon)) && /^(UKOS)?$/i.test(getCell('gridType'))) {
+    const hasPosition = getCell('lat') && getCell('lon') && lat !== 0;
+    if (!hasPosition && /^(UKOS)?$/i.test(getCell('gridType'))) {
       ({ lat, lon } = convertGridReference(
         parseGroupedNumber(getCell('easting')),
         parseGroupedNumber(getCell('northing'))

@@ -15,6 +15,9 @@ const EXPANSIONS = new Map([
   ['opp', 'opposite'],
   ['adj', 'adjacent'],
   ['o/s', 'outside'],
+  ['op', 'opposite'],
+  ['n/r', 'near'],
+  ['h&r', 'hail and ride'],
   ['os', 'outside'],
   ['nr', 'near'],
   ['cnr', 'corner'],
@@ -31,29 +34,31 @@ const ABBREVIATION = new RegExp(
 
 /** "->N", "->N1", "N-bound", "North East Bound" and "nb". */
 const DIRECTION =
-  /^(?:-+> ?([nsew]{1,2})\d*|([a-z -]+?)[ -]*bound|([nsew])\/?b)$/;
+  /^(?:(?:stop )?-*> ?([nsew]{1,2})\d*|([a-z /_-]+)b(?:ou)?nd(?: \d)?|([nsew])\/?b)$/;
 /** Adds nothing to the stop's name: a filler word, or an asset number. */
 const UNINFORMATIVE =
   /^(at|on|del|n\/a|(bus )?stop|stand|stance|bay|\d{4,}|\W*)$/;
 const LABELLED_STOP = /^(stop|stand|stance|bay|gate) (\w{1,2}|\w+\d\w*)$/i;
-const BARE_LABEL = /^([A-Z]{1,2}\d{0,3}|\d+[A-Za-z]?|[a-z]\d*)$/;
+const BARE_LABEL = /^([a-z]{1,2}\d{0,3}|\d+[a-z]?)$/i;
+const TWO_LETTER_WORD = /^([Bb]y|[Ii]n|[Nn]r|[Oo][ps])$/;
 
 function parseDirection(lowerCaseText: string): string | undefined {
   const compassPoint = DIRECTION.exec(lowerCaseText)?.slice(1).join('');
   return DIRECTIONS.get(
-    compassPoint?.replace(/orth|outh|ast|est|[ -]/g, '') ?? ''
+    compassPoint?.replace(/orth|outh|ast|est|[^a-z]/g, '') ?? ''
   );
 }
 
 /** Returns a NaPTAN indicator in a passenger's words: "Opposite", "Stop G". */
 export function normalizeIndicator(rawText: string): string | undefined {
-  const text = normalizeText(rawText) ?? '';
+  const text = normalizeText(rawText.replace('\\', '/')) ?? '';
   const lowerCaseText = text.toLowerCase();
   if (UNINFORMATIVE.test(lowerCaseText)) return undefined;
 
   const direction = parseDirection(lowerCaseText);
   if (direction) return direction;
-  if (BARE_LABEL.test(text)) return `Stop ${text.toUpperCase()}`;
+  if (BARE_LABEL.test(text) && !TWO_LETTER_WORD.test(text))
+    return `Stop ${text.toUpperCase()}`;
   const [, noun, label] = LABELLED_STOP.exec(text) ?? [];
   if (noun && label) {
     return `${normalizeName(noun.toLowerCase())} ${label.toUpperCase()}`;

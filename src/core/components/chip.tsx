@@ -30,22 +30,13 @@ export function Chip({
   const { colors } = useAppTheme();
   const color = isSelected ? 'inverseText' : 'text';
 
-  /** react-native-web activates only buttons with the Space key. */
-  function handleKeyUp({
-    nativeEvent,
-  }: {
-    nativeEvent: { key: string };
-  }): void {
-    if (nativeEvent.key === ' ') touchableProps.onPress();
-  }
-
   return (
     <Touchable
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
       {...touchableProps}
-      {...(role !== 'button' && { onKeyUp: handleKeyUp })}
+
       style={styles.target}
     >
       <View aria-hidden style={styles.content}>

@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -10,20 +10,24 @@ import { useAppTheme } from '../theme/theme-context';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 
-/** The black ground of a screen, clear of the system bars and the keyboard. */
+/** A modal screen inside another must not add a second main landmark. */
+const IsInsideScreenContext = createContext(false);
+
+/** The background of a screen, with its content clear of the system bars and the keyboard. */
 export function ScreenContainer({
   children,
 }: {
   readonly children: ReactNode;
 }): ReactNode {
   const { colors } = useAppTheme();
+  const isNested = useContext(IsInsideScreenContext);
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
-      <SafeAreaView role="main" style={styles.fill}>
-        {children}
+      <SafeAreaView role={isNested ? undefined : 'main'} style={styles.fill}>
+        <IsInsideScreenContext value>{children}</IsInsideScreenContext>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

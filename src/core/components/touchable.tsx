@@ -15,8 +15,9 @@ const DIMMED_OPACITY = 0.55;
 
 export interface TouchableProps extends Omit<
   PressableProps,
-  'style' | 'children' | 'onPressIn' | 'onPressOut'
+  'style' | 'children' | 'onPress' | 'onPressIn' | 'onPressOut'
 > {
+  readonly onPress?: () => void;
   readonly style?: ViewProps['style'];
   readonly children: ReactNode;
 }
@@ -27,10 +28,24 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactNode {
   const [isPressed, setIsPressed] = useState(false);
+  const { role, onPress } = pressableProps;
+
+  /** react-native-web activates only buttons with the Space key. */
+  function handleKeyUp({
+    nativeEvent,
+  }: {
+    nativeEvent: { key: string };
+  }): void {
+    if (nativeEvent.key === ' ') onPress?.();
+  }
+
   return (
     <AnimatedPressable
       role="button"
       {...pressableProps}
+      onKeyUp={
+        role === 'radio' || role === 'checkbox' ? handleKeyUp : undefined
+      }
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       style={[

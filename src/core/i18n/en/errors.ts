@@ -21,6 +21,5 @@ export const errors = {
   alreadySaved: 'Already saved',
   savedStopLimit: 'You can save up to 20 stops. Delete one in Edit first.',
   savedRouteLimit: 'You can save up to 20 routes. Delete one first.',
-  sameStation: 'From and To must be different stations.',
   indexUnavailable: 'Couldn’t load the list of stations, stops and airports.',
 } as const;

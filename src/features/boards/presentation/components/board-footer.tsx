@@ -11,7 +11,9 @@ import { useClockSelector } from '@/core/time/use-clock-selector';
 import { useDependencies } from '@/dependencies';
 
 /** The dot-matrix font draws its colon as two crosses. */
-const COLON = <Text style={{ fontFamily: FONT_FAMILIES.regular }}>:</Text>;
+const COLON = (
+  <Text style={{ fontFamily: FONT_FAMILIES.regular, letterSpacing: 3 }}>:</Text>
+);
 
 /** Hidden from screen readers, which would otherwise announce each tick. */
 export function BoardClock(): ReactNode {

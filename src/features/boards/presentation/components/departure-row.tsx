@@ -15,7 +15,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/core/components/app-icon';
 import { AppText } from '@/core/components/app-text';
 import { listStyles } from '@/core/components/list-row';
-import { Touchable } from '@/core/components/touchable';
+import { RowButton } from '@/core/components/row-button/row-button';
 import { joinSpokenParts } from '@/core/i18n/join-text';
 import { strings } from '@/core/i18n/strings';
 import { SPACING } from '@/core/theme/theme';
@@ -135,7 +135,7 @@ export const DepartureRow = memo(function DepartureRow(
     ),
   };
   return onOpen ? (
-    <Touchable {...rowProps} onPress={() => onOpen(departure)} />
+    <RowButton {...rowProps} onPress={() => onOpen(departure)} />
   ) : (
     <View accessible role="listitem" {...rowProps} />
   );

@@ -101,6 +101,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.s,
     rowGap: SPACING.xxs,
+    paddingVertical: SPACING.xs,
   },
   badge: {
     flexDirection: 'row',

@@ -21,7 +21,7 @@ import {
   addResponseDeadline,
 } from './http/api-policies';
 import { createLoggingOptions, type LogStream } from './http/logging';
-import { sendError } from './http/send-error';
+import { sendConnectionError, sendError } from './http/send-error';
 import { serveWebApp } from './http/web-app';
 import { createLocationRepository } from './locations/location-repository';
 import { registerBoardRoutes } from './routes/board-routes';
@@ -69,6 +69,7 @@ export async function buildServer({
     // A request that arrives during shutdown is answered like any other.
     return503OnClosing: false,
     frameworkErrors: sendError,
+    clientErrorHandler: sendConnectionError,
   });
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);

@@ -3,6 +3,7 @@ import { Socket } from 'node:net';
 
 import { SECOND_MS } from '@rightaway/contract';
 import closeWithGrace from 'close-with-grace';
+import pino from 'pino';
 
 import { buildServer } from './build-server';
 import {
@@ -19,6 +20,13 @@ const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
 const SOCKET_INACTIVITY_TIMEOUT_MS = 20 * SECOND_MS;
 const SHUTDOWN_TIMEOUT_MS = 15 * SECOND_MS;
 const DRAIN_INTERVAL_MS = 100;
+
+/** Saves a system call per request, and drops lines if standard output stalls. */
+const LOG_BUFFERING = {
+  minLength: 4096,
+  maxLength: 16 * 1024 * 1024,
+  periodicFlush: 100,
+};
 
 /**
  * A connection that a network fault has silenced would keep its pool slot for
@@ -42,6 +50,7 @@ await runCommand(async () => {
   const { server } = await buildServer({
     config,
     database,
+    logStream: pino.destination(LOG_BUFFERING),
     webDirectory: existsSync(WEB_DIRECTORY) ? WEB_DIRECTORY : undefined,
   });
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err, signal }) => {

@@ -32,9 +32,16 @@ export type ReadBoard = (
   options: ReadOptions
 ) => Promise<ApiResult<EncodedBody>>;
 
-/** The unfiltered board's key, and the prefix of the filtered boards' keys. */
-export function getBoardCacheKey(locationId: string): string {
-  return `board:${locationId}:`;
+/**
+ * Holds every parameter, so only a query that passed all checks has an entry.
+ * An unfiltered board's key is the prefix of its filtered boards' keys.
+ */
+export function getBoardCacheKey({
+  mode,
+  locationId,
+  callingPointCode = '',
+}: BoardQuery): string {
+  return `board:${mode}:${locationId}:${callingPointCode}`;
 }
 
 export function createBoardReader({
@@ -79,7 +86,8 @@ export function createBoardReader({
         );
   }
 
-  return async ({ locationId, mode, callingPointCode }, options) => {
+  return async (boardQuery, options) => {
+    const { locationId, mode, callingPointCode } = boardQuery;
     if (!locationId.startsWith(mode)) {
       return err(
         new ApiError(
@@ -109,7 +117,7 @@ export function createBoardReader({
     return feedReader.readBody({
       feedName,
       locationId,
-      cacheKey: getBoardCacheKey(locationId) + (callingPointCode ?? ''),
+      cacheKey: getBoardCacheKey(boardQuery),
       isRefresh: options.isRefresh,
       deadlineMs: options.deadlineMs,
       async fetchValue(sendRequest) {

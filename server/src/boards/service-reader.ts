@@ -1,5 +1,6 @@
 import {
   type Board,
+  type BoardQuery,
   boardSchema,
   type Departure,
   isTranslinkLocation,
@@ -63,11 +64,11 @@ export function createServiceReader(
 
   /** A filtered board, or a newer one on another instance, can have more rows. */
   async function findRowOnOtherBoards(
-    locationId: string,
+    boardQuery: BoardQuery,
     serviceId: string
   ): Promise<BoardRow | undefined> {
     const bodies = await feedReader.listRecentBodies(
-      getBoardCacheKey(locationId)
+      getBoardCacheKey(boardQuery)
     );
     const body = bodies.find(({ json }) => json.includes(`"${serviceId}"`));
     return body && findRow(body, serviceId);
@@ -146,7 +147,7 @@ export function createServiceReader(
     if (boardBody.isErr()) return boardBody;
     const row =
       findRow(boardBody.value, serviceId) ??
-      (await findRowOnOtherBoards(locationId, serviceId));
+      (await findRowOnOtherBoards({ locationId, mode }, serviceId));
     if (row === undefined) return err(createExpiredError());
 
     if (mode === 'train' && !isTranslinkLocation(location)) {

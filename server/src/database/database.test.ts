@@ -44,7 +44,7 @@ test('pruning deletes expired rows and keeps current ones', async ({
 
   const listRows = (table) => database.selectFrom(table).selectAll().execute();
   expect(await listRows('feed_cache')).toMatchObject([
-    { cache_key: 'board:air-MAN:' },
+    { cache_key: 'board:air:air-MAN:' },
   ]);
   expect(await listRows('feed_usage')).toHaveLength(1);
   expect(await listRows('flight_status_changes')).toMatchObject(

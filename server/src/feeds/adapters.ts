@@ -37,7 +37,8 @@ export async function createAdapters({
 }: ProviderSettings): Promise<Adapters> {
   return {
     rail: railBoard && createLdbwsBoardAdapter(railBoard),
-    railService: railService && createLdbwsServiceAdapter(railService),
+    railService:
+      railService && createLdbwsServiceAdapter(railService, railBoard),
     siri: siri && createSiriAdapter(siri),
     tfl: tfl && createTflAdapter(tfl),
     translink: translink && createEfaAdapter(translink),

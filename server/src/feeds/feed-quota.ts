@@ -77,7 +77,7 @@ export function createFeedQuota({
           set request_count = feed_usage.request_count + 1,
             last_request_at = ${startAt}
           where feed_usage.request_count < ${dailyRequestLimit}::float8
-            and ${startAt} <= now() + ${toInterval(maxDelayMs)}
+            and ${startAt} <= clock_timestamp() + ${toInterval(maxDelayMs)}
         returning request_count as count, -${getAgeMs('last_request_at')} as delay_ms
       )
       select * from reservation

@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@rightaway/contract';
 import type { FastifyBaseLogger } from 'fastify';
-import { LRUCache } from 'lru-cache';
 
 import type { ApiResult } from '../api-error';
+import { createMemoryCache, type MemoryCache } from '../cache/memory-cache';
 import {
   type CacheEntry,
   createSharedCache,
@@ -22,8 +22,6 @@ import {
 } from './feed';
 
 const REFRESH_TTL_MS = 5 * SECOND_MS;
-const MAX_MEMORY_BYTES = 128 * 1024 * 1024;
-const ENTRY_OVERHEAD_BYTES = 1024;
 
 export interface FeedRead extends Omit<FeedCall<unknown>, 'deadlineMs'> {
   readonly feedName: FeedName;
@@ -41,6 +39,10 @@ export interface FeedReader extends Pick<SharedCache, 'listRecentBodies'> {
    * `cacheKey` share one provider call per TTL, across instances.
    */
   readonly readBody: (read: FeedRead) => Promise<ApiResult<EncodedBody>>;
+  /** Returns a body that this instance holds within its TTL. */
+  readonly findCachedBody: (
+    cacheKey: string
+  ) => ApiResult<EncodedBody> | undefined;
   readonly getFeedState: (feedName: FeedName) => FeedState;
   /** Empties both cache levels and closes the circuit breakers. */
   readonly resetFeeds: () => Promise<void>;
@@ -55,20 +57,10 @@ export interface FeedReaderOptions {
 
 interface ReaderState {
   readonly feeds: Record<FeedName, Feed>;
-  readonly bodies: LRUCache<string, CacheEntry>;
+  readonly bodies: MemoryCache;
   /** Apart from `bodies`, so that a failed refresh evicts no valid body. */
-  readonly failures: LRUCache<string, CacheEntry>;
+  readonly failures: MemoryCache;
   readonly pendingReads: Map<string, Promise<ApiResult<EncodedBody>>>;
-}
-
-function createMemoryCache(): LRUCache<string, CacheEntry> {
-  return new LRUCache({
-    maxSize: MAX_MEMORY_BYTES,
-    sizeCalculation: ({ result }) =>
-      ENTRY_OVERHEAD_BYTES +
-      result.map(({ json, gzip }) => json.length + gzip.length).unwrapOr(0),
-    ttlAutopurge: true,
-  });
 }
 
 /** The shortest time between two provider calls for one key. */
@@ -116,8 +108,8 @@ export function createFeedReader(options: FeedReaderOptions): FeedReader {
       deadlineMs,
       fetchEntry,
     });
-    if (entry.result.isOk()) bodies.set(cacheKey, entry, { ttl: cacheTtlMs });
-    else failures.set(cacheKey, entry, { ttl: maxFailureAgeMs });
+    if (entry.result.isOk()) bodies.storeEntry(cacheKey, entry, cacheTtlMs);
+    else failures.storeEntry(cacheKey, entry, maxFailureAgeMs);
     return entry.result;
   }
 
@@ -125,15 +117,12 @@ export function createFeedReader(options: FeedReaderOptions): FeedReader {
     const { bodies, failures, pendingReads } = state;
     const { cacheKey } = read;
     const limits = feedLimits[read.feedName];
-    const refreshTtlMs = getRefreshTtlMs(limits);
-    const maxAgeMs = read.isRefresh ? refreshTtlMs : limits.cacheTtlMs;
-
-    const body = bodies.get(cacheKey);
-    if (body && Date.now() - body.storedAtMs < maxAgeMs) return body.result;
-    const failure = failures.get(cacheKey);
-    if (failure && Date.now() - failure.storedAtMs < refreshTtlMs) {
-      return failure.result;
-    }
+    const maxAgeMs = read.isRefresh
+      ? getRefreshTtlMs(limits)
+      : limits.cacheTtlMs;
+    const result =
+      bodies.findResult(cacheKey, maxAgeMs) ?? failures.findResult(cacheKey);
+    if (result !== undefined) return result;
 
     let pendingRead = pendingReads.get(cacheKey);
     if (pendingRead === undefined) {
@@ -147,6 +136,7 @@ export function createFeedReader(options: FeedReaderOptions): FeedReader {
 
   return {
     readBody,
+    findCachedBody: (cacheKey) => state.bodies.findResult(cacheKey),
     listRecentBodies: sharedCache.listRecentBodies,
     getFeedState: (feedName) => state.feeds[feedName].getState(),
     async resetFeeds() {

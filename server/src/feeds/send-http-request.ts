@@ -4,13 +4,15 @@ import { err, ok } from 'neverthrow';
 import { ApiError, type ApiResult } from '../api-error';
 import type { FeedRequest, FeedResponse } from './adapter.types';
 
-export const MAX_RESPONSE_BYTES = 8 * 1024 * 1024;
+export const MAX_RESPONSE_BYTES = 4 * 1024 * 1024;
 
 const httpClient = axios.create({
   // National Rail's gateway refuses the default agents of some libraries.
   headers: { 'User-Agent': 'Rightaway/1.0' },
   // A redirect would send the key to another host.
   maxRedirects: 0,
+  // An inherited HTTP_PROXY would also capture providers on this machine.
+  proxy: false,
   // Counted after decompression.
   maxContentLength: MAX_RESPONSE_BYTES,
   responseType: 'text',

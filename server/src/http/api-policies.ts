@@ -60,10 +60,16 @@ function sendTimeoutError(reply: FastifyReply): void {
  * `handlerTimeout` does not fit: it is cancelled once a POST body is read.
  */
 export function addResponseDeadline(server: FastifyInstance): void {
-  server.addHook('onRequest', (_request, reply, done) => {
-    const timer = setTimeout(sendTimeoutError, RESPONSE_TIMEOUT_MS, reply);
-    reply.raw.on('close', () => clearTimeout(timer));
-    done();
+  server.addHook('onRoute', (route) => {
+    const handleRequest = route.handler.bind(server);
+    route.handler = (request, reply) => {
+      const result = handleRequest(request, reply);
+      if (!reply.sent) {
+        const timer = setTimeout(sendTimeoutError, RESPONSE_TIMEOUT_MS, reply);
+        reply.raw.on('close', () => clearTimeout(timer));
+      }
+      return result;
+    };
   });
 }
 

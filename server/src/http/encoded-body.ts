@@ -2,11 +2,21 @@ import { promisify } from 'node:util';
 import { constants, gunzipSync, gzip } from 'node:zlib';
 
 import type { FastifyReply } from 'fastify';
+import { LRUCache } from 'lru-cache';
 import Negotiator from 'negotiator';
 
 import type { ApiResult } from '../api-error';
 
 const compress = promisify(gzip);
+
+/** By `Accept-Encoding` value, of which clients send only a few. */
+const gzipSupport = new LRUCache<string, boolean>({
+  max: 32,
+  memoMethod: (value) =>
+    new Negotiator({ headers: { 'accept-encoding': value } }).encoding([
+      'gzip',
+    ]) !== undefined,
+});
 
 /** A JSON response body, serialized and compressed once for all of its readers. */
 export interface EncodedBody {
@@ -37,9 +47,11 @@ export function sendBodyResult(
   result: ApiResult<EncodedBody>
 ): FastifyReply {
   if (result.isErr()) throw result.error;
-  const encoding = new Negotiator(reply.request).encoding(['gzip']);
-  if (encoding !== undefined) reply.header('content-encoding', encoding);
+  const acceptsGzip = gzipSupport.memo(
+    reply.request.headers['accept-encoding'] ?? ''
+  );
+  if (acceptsGzip) reply.header('content-encoding', 'gzip');
   return reply
     .type('application/json; charset=utf-8')
-    .send(encoding === undefined ? result.value.json : result.value.gzip);
+    .send(acceptsGzip ? result.value.gzip : result.value.json);
 }

@@ -115,6 +115,15 @@ describe('API', () => {
     }
   );
 
+  test('refuses an oversized URL with a typed error', async ({
+    createInstance,
+  }) => {
+    const server = await createInstance();
+    const url = await server.listen({ host: '127.0.0.1', port: 0 });
+    const response = await fetch(`${url}/board?mode=${'a'.repeat(17_000)}`);
+    expect((await response.json()).code).toBe('request_too_large');
+  });
+
   test('describes every route in OpenAPI', async ({ createInstance }) => {
     const { paths } = (
       await (await createInstance()).inject('/openapi.json')

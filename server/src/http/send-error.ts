@@ -1,5 +1,13 @@
+import { maxHeaderSize, STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
+
 import type { ApiErrorBody } from '@rightaway/contract';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type {
+  ConnectionError,
+  FastifyError,
+  FastifyReply,
+  FastifyRequest,
+} from 'fastify';
 
 import { ApiError } from '../api-error';
 
@@ -31,4 +39,25 @@ export function sendError(
   }
   const body: ApiErrorBody = { code, message };
   reply.status(statusCode).header('cache-control', 'no-store').send(body);
+}
+
+/** Answers a request that the HTTP parser rejected, so that no route saw it. */
+export function sendConnectionError(
+  error: ConnectionError,
+  socket: Socket
+): void {
+  const { code, message, statusCode } =
+    error.code === 'HPE_HEADER_OVERFLOW'
+      ? new ApiError(
+          'request_too_large',
+          `URL and headers exceed ${maxHeaderSize} bytes`
+        )
+      : new ApiError('invalid_request', 'Request is malformed or incomplete');
+  if (socket.writable) {
+    const body = JSON.stringify({ code, message });
+    socket.write(
+      `HTTP/1.1 ${statusCode} ${STATUS_CODES[statusCode]}\r\nConnection: close\r\nContent-Type: application/json\r\nContent-Length: ${body.length}\r\n\r\n${body}`
+    );
+  }
+  socket.destroy();
 }

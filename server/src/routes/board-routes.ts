@@ -11,6 +11,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import {
   type BoardDependencies,
   createBoardReader,
+  getBoardCacheKey,
   type ReadOptions,
 } from '../boards/board-reader';
 import { createServiceReader } from '../boards/service-reader';
@@ -39,11 +40,18 @@ export function registerBoardRoutes(
       querystring: boardQuerySchema,
       response: { 200: boardSchema, default: apiErrorSchema },
     },
-    async handler(request, reply) {
-      return sendBodyResult(
-        reply,
-        await readBoard(request.query, getReadOptions(request))
-      );
+    handler(request, reply) {
+      const options = getReadOptions(request);
+      // Most requests end here, without a promise or a deadline timer.
+      const cachedBody = options.isRefresh
+        ? undefined
+        : dependencies.feedReader.findCachedBody(
+            getBoardCacheKey(request.query)
+          );
+      if (cachedBody) return void sendBodyResult(reply, cachedBody);
+      return readBoard(request.query, options).then(async (body) => {
+        await sendBodyResult(reply, body);
+      });
     },
   });
 

@@ -12,6 +12,8 @@ import { FEED_TIMEOUT_MS } from '../feed';
 import { sendHttpRequest } from '../send-http-request';
 import { PROBE_LOCATIONS } from './probe-locations';
 
+const TIMETABLE_ADVICE = 'Import a current timetable into MOTIS.';
+
 export interface FeedCheck {
   /** The prefix of the provider's settings, such as `RAIL_BOARD`. */
   readonly settingPrefix: string;
@@ -24,6 +26,7 @@ function getAdvice(error: ApiError, status: number | undefined): string {
   if (status === undefined || error.code === 'feed_timeout') {
     return 'Check the URL and that this machine can reach it.';
   }
+  if (error.code === 'unsupported_request') return TIMETABLE_ADVICE;
   if (status === 401 || status === 403) {
     return 'Check the credentials, and that the subscription covers this URL and has quota left.';
   }
@@ -124,9 +127,7 @@ async function checkJourney({ journey }: Adapters): Promise<FeedCheck> {
     options?.andThen(({ length }) =>
       length > 0
         ? ok(`${length} journeys from ${from.name} to ${to.name}`)
-        : err(
-            `No journey from ${from.name} to ${to.name}. Import a current timetable into MOTIS.`
-          )
+        : err(`No journey from ${from.name} to ${to.name}. ${TIMETABLE_ADVICE}`)
     )
   );
 }

@@ -24,6 +24,10 @@
         flex: 1;
         height: 100%;
       }
+      ::selection {
+        color: #000;
+        background-color: #fff;
+      }
       /* Drawn inside, so that a list cannot clip it. The white ring shows on
          dark surfaces, and the black ring on amber or white ones. A text field
          shows focus on its own frame. */

@@ -146,7 +146,7 @@ test('a refresh that drops earlier rows keeps the scroll position', async ({
           (y) =>
             document
               .elementFromPoint(200, y)
-              ?.closest('button')
+              ?.closest('[aria-label]')
               ?.ariaLabel?.split(',')[0]
         )
         .find(Boolean)

@@ -1,31 +1,23 @@
 import type { CoreDependencies } from '@/core/core-dependencies';
-import type { createLocationsDependencies } from '@/features/locations/dependencies';
 
 import { locationSettings } from './data/location-settings';
 import { positionSource } from './data/position-source';
-import { createStopSources } from './data/stop-sources';
-import type { LocationSettings } from './domain/position';
-import {
-  createNearbyStore,
-  type NearbyStore,
-} from './presentation/stores/nearby-store';
+import { createServerStopSource } from './data/server-stop-source';
+import type { StopSource } from './domain/find-nearby-stops';
+import type { LocationSettings, PositionSource } from './domain/position';
 
 interface NearbyDependencies {
-  readonly createNearbyStore: () => NearbyStore;
+  readonly fetchServerStops: StopSource;
   readonly locationSettings: LocationSettings;
+  readonly positionSource: PositionSource;
 }
 
 export function createNearbyDependencies({
   apiClient,
-  locationIndexStore,
-}: CoreDependencies &
-  ReturnType<typeof createLocationsDependencies>): NearbyDependencies {
-  const stopSources = createStopSources(
-    apiClient,
-    locationIndexStore.loadIndex
-  );
+}: CoreDependencies): NearbyDependencies {
   return {
-    createNearbyStore: () => createNearbyStore(positionSource, stopSources),
+    fetchServerStops: createServerStopSource(apiClient),
     locationSettings,
+    positionSource,
   };
 }

@@ -6,13 +6,14 @@ export const nearby = {
   views: { list: 'List', map: 'Map' },
   formatDistance: (metres: number): string =>
     metres < 1000 ? `${metres} m` : `${Number((metres / 1000).toFixed(1))} km`,
-  formatSpokenDistance: (metres: number): string => `${metres} metres away`,
+  formatSpokenDistance: (distance: string): string => `${distance} away`,
   formatStopCount: (stopCount: number, radius: string): string =>
     `${stopCount} bus ${stopCount === 1 ? 'stop' : 'stops'} within ${radius}`,
   approximateTitle: 'Location approximate',
   formatApproximateMessage: (accuracy: string): string =>
-    `Distances may be out by ${accuracy}.`,
-  formatEmptyTitle: (radius: string): string => `No bus stops within ${radius}`,
+    `Accurate to about ${accuracy}`,
+  formatEmptyTitle: (radius: string): string =>
+    `No bus stops within ${radius.replace(' ', '\u00A0')}`,
   emptyMessage: 'Search for a stop, station or airport by name.',
   openSettings: 'Open settings',
   searchInstead: 'Search instead',

@@ -5,7 +5,7 @@ import type { AppResult } from '@/core/errors/app-error';
 import { type Position, roundPosition } from './position';
 import { waitWithTimeout } from './wait-with-timeout';
 
-export const INITIAL_RADIUS_METRES = 500;
+const INITIAL_RADIUS_METRES = 500;
 const WIDENED_RADIUS_METRES = 1000;
 export const SLOW_RESPONSE_MS = 1500;
 
@@ -21,7 +21,7 @@ export type StopSource = (
   signal: AbortSignal
 ) => Promise<AppResult<readonly Location[]>>;
 
-export interface StopSources {
+interface StopSources {
   readonly fetchServerStops: StopSource;
   readonly findIndexedStops: StopSource;
 }

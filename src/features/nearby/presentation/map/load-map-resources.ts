@@ -49,7 +49,7 @@ export async function loadMapResources(): Promise<MapResources> {
   ]);
   return {
     archiveUrl: `pmtiles://${archiveFile.uri}`,
-    glyphsUrl: `${glyphDirectory.uri}{fontstack}/{range}.pbf`,
+    glyphsUrl: glyphDirectory.uri.replace(/\/?$/, '/{fontstack}/{range}.pbf'),
     coverage: streetCoverageSchema.parse(JSON.parse(await coverageFile.text())),
   };
 }

@@ -7,6 +7,7 @@ import { createTheme } from '@/core/theme/theme';
 import { layOutMarkers } from '../../domain/marker-layout';
 import { createStop, POSITION } from '../../testing/create-stop';
 import { createBaseStyle } from './base-style';
+import { createCamera } from './map-camera';
 import { OVERLAY_SOURCE_ID } from './map-config';
 import { createOverlay } from './overlay-features';
 import { createOverlayLayers } from './overlay-layers';
@@ -77,4 +78,19 @@ test('a marker shows its letters, else its direction, in characters that have gl
     { symbol: '»', rotation: 90 },
     { symbol: '•', rotation: 0 },
   ]);
+});
+
+test.each([
+  [24, 14.1],
+  [83, 15.1],
+])('a map of %i stops opens at zoom %f', (stopCount, expectedZoom) => {
+  const { zoom } = createCamera(
+    {
+      position: POSITION,
+      radiusMetres: 500,
+      stops: Array(stopCount).fill(createStop('A')),
+    },
+    { sizePixels: 390, markerRadiusPixels: 12 }
+  );
+  expect(zoom).toBeCloseTo(expectedZoom, 1);
 });

@@ -39,7 +39,10 @@ export function MapView({
       onPress={({ nativeEvent: { lngLat } }) =>
         onPress({ lon: lngLat[0], lat: lngLat[1] })
       }
-      onRegionDidChange={({ nativeEvent }) => onZoomChange(nativeEvent.zoom)}
+      onRegionDidChange={({ nativeEvent: { zoom } }) => {
+        // Until the camera is attached, the view reports its default zoom.
+        if (Math.ceil(zoom) >= minZoom) onZoomChange(zoom);
+      }}
     >
       <Camera
         ref={cameraRef}

@@ -13,13 +13,14 @@ import { useAppTheme } from '@/core/theme/theme-context';
 import { useLocationIndex } from '@/features/locations/presentation/hooks/use-location-index';
 
 import type { NearbyStops } from '../../domain/find-nearby-stops';
-import { getMetresPerPixel, getZoom } from '../../domain/map-projection';
+import { getMetresPerPixel } from '../../domain/map-projection';
 import { findMarkedLocation, layOutMarkers } from '../../domain/marker-layout';
 import { isCovered } from '../../domain/street-coverage';
 import { createBaseStyle } from './base-style';
+import { createCamera } from './map-camera';
 import { MARKER_RADIUS_PIXELS, TILE_ZOOM } from './map-config';
 import { MapView } from './map-view';
-import type { MapCamera, MapFailure, MapResources } from './map-view.types';
+import type { MapFailure, MapResources } from './map-view.types';
 import { createOverlay } from './overlay-features';
 import { createOverlayLayers } from './overlay-layers';
 
@@ -28,7 +29,7 @@ export { loadMapResources } from './load-map-resources';
 export interface StopMapProps {
   readonly result: NearbyStops;
   readonly resources: MapResources;
-  /** The shorter side of the map, which the search circle fills. */
+  /** The shorter side of the map. */
   readonly sizePixels: number;
   readonly onSelect: (location: Location) => void;
   readonly onFailure: (failure: MapFailure) => void;
@@ -48,29 +49,27 @@ function useNearbyStations({ lat, lon }: Coordinates): Location[] {
   );
 }
 
-/** The entry point of the map's own bundle. Import it only with `import()`. */
+/** Load it with `importStopMap`: a static import would load MapLibre at launch. */
 export function StopMap({
-  result: { position, radiusMetres, stops },
+  result,
   resources,
   sizePixels,
   onSelect,
   onFailure,
 }: StopMapProps): ReactNode {
+  const { position, radiusMetres, stops } = result;
   const theme = useAppTheme();
   const stations = useNearbyStations(position);
   const hasStreets = isCovered(resources.coverage, position);
 
-  const camera = useMemo((): MapCamera => {
-    const radiusPixels = Math.max(1, sizePixels / 2 - SPACING.l);
-    return {
-      center: [position.lon, position.lat],
-      zoom: Math.max(TILE_ZOOM, getZoom(position, radiusMetres / radiusPixels)),
-    };
-  }, [position, radiusMetres, sizePixels]);
+  const markerRadiusPixels = MARKER_RADIUS_PIXELS * theme.textScale;
+  const camera = useMemo(
+    () => createCamera(result, { sizePixels, markerRadiusPixels }),
+    [result, sizePixels, markerRadiusPixels]
+  );
   const [zoom, setZoom] = useState(camera.zoom);
   const metresPerPixel = getMetresPerPixel(position, zoom);
-  const spacingMetres =
-    2 * MARKER_RADIUS_PIXELS * theme.textScale * metresPerPixel;
+  const spacingMetres = 2 * markerRadiusPixels * metresPerPixel;
 
   const markers = useMemo(
     () => layOutMarkers([...stops, ...stations], { position, spacingMetres }),

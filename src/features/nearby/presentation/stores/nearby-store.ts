@@ -1,9 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { LocationIndexStore } from '@/features/locations/presentation/stores/location-index-store';
+
 import {
   findNearbyStops,
   type NearbyStops,
-  type StopSources,
+  type StopSource,
 } from '../../domain/find-nearby-stops';
 import type { PositionFailure, PositionSource } from '../../domain/position';
 
@@ -24,12 +26,24 @@ export interface NearbyStore extends StoreApi<NearbyState> {
   readonly cancelLoad: () => void;
 }
 
-export function createNearbyStore(
-  positionSource: PositionSource,
-  stopSources: StopSources
-): NearbyStore {
+interface NearbyStoreOptions {
+  readonly positionSource: PositionSource;
+  readonly fetchServerStops: StopSource;
+  readonly locationIndexStore: LocationIndexStore;
+}
+
+export function createNearbyStore({
+  positionSource,
+  fetchServerStops,
+  locationIndexStore,
+}: NearbyStoreOptions): NearbyStore {
   const store = createStore<NearbyState>(() => ({ status: 'loading' }));
   let latestLoadId = 0;
+
+  const findIndexedStops: StopSource = async (query) =>
+    (await locationIndexStore.loadIndex()).map((index) =>
+      index.findNearbyStops(query)
+    );
 
   async function runLoad(shouldPrompt: boolean): Promise<void> {
     const loadId = ++latestLoadId;
@@ -51,7 +65,10 @@ export function createNearbyStore(
     if (loadId !== latestLoadId) return;
     if (position.isErr()) return setFailure(position.error);
 
-    const result = await findNearbyStops(position.value, stopSources);
+    const result = await findNearbyStops(position.value, {
+      fetchServerStops,
+      findIndexedStops,
+    });
     if (loadId !== latestLoadId) return;
     if (result.isErr()) return setFailure('stopsUnavailable');
     store.setState({ status: 'loaded', result: result.value }, true);

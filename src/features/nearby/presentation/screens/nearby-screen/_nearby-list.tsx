@@ -27,7 +27,9 @@ export function NearbyList({
       // After the user has moved, the new nearest stop must be in view.
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item: stop }) => {
-        const metres = roundDistance(getDistanceMetres(position, stop));
+        const distance = strings.nearby.formatDistance(
+          roundDistance(getDistanceMetres(position, stop))
+        );
         return (
           <LocationRow
             // Nearby stops share a locality, so the row leaves it out.
@@ -37,8 +39,8 @@ export function NearbyList({
               parentLocality: undefined,
             }}
             annotation={{
-              text: strings.nearby.formatDistance(metres),
-              spokenText: strings.nearby.formatSpokenDistance(metres),
+              text: distance,
+              spokenText: strings.nearby.formatSpokenDistance(distance),
             }}
             onSelect={() => onSelect(stop)}
           />

@@ -8,6 +8,7 @@ import { MessageView } from '@/core/components/message-view';
 import { strings } from '@/core/i18n/strings';
 import { useAppTheme } from '@/core/theme/theme-context';
 
+import { importStopMap } from '../../map/import-stop-map';
 import type { MapFailure, MapResources } from '../../map/map-view.types';
 import type { StopMapProps } from '../../map/stop-map';
 
@@ -22,7 +23,7 @@ type MapState =
 
 async function loadMap(): Promise<MapState> {
   try {
-    const { StopMap, loadMapResources } = await import('../../map/stop-map');
+    const { StopMap, loadMapResources } = await importStopMap();
     return { status: 'loaded', StopMap, resources: await loadMapResources() };
   } catch {
     return { status: 'failed', failure: 'loadFailed' };

@@ -15,14 +15,16 @@ import { LAYOUT, SPACING } from '@/core/theme/theme';
 import { useAppTheme } from '@/core/theme/theme-context';
 import { useDependencies } from '@/dependencies';
 
+import { createNearbyStore } from '../../stores/nearby-store';
 import { NearbyFailureView } from './_nearby-failure';
 import { NearbyResults } from './_nearby-results';
 
 export function NearbyScreen(): ReactNode {
   const { colors } = useAppTheme();
-  const { createNearbyStore, locationSettings } = useDependencies();
+  const dependencies = useDependencies();
+  const { locationSettings } = dependencies;
   // The screen owns the store, so the position is discarded when it closes.
-  const [store] = useState(createNearbyStore);
+  const [store] = useState(() => createNearbyStore(dependencies));
   const state = useStore(store);
   const loadStops = (): void => void store.loadStops();
 

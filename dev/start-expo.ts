@@ -66,7 +66,7 @@ export async function startExpo(options: DevOptions): Promise<void> {
   expoProcess.stdout?.pipe(process.stdout);
   expoProcess.once('exit', () => process.exit(expoProcess.killed ? 0 : 1));
   for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) {
-    process.once(event, () => expoProcess.kill());
+    process.on(event, () => expoProcess.kill());
   }
 
   while (!(await isPortInUse(options.expoPort))) {

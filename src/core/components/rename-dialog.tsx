@@ -71,7 +71,10 @@ export function RenameDialog({
         maxLength={MAX_TEXT_LENGTH}
         enterKeyHint="done"
         value={text}
-        onChangeText={setText}
+        onChangeText={(nextText) => {
+          setText(nextText);
+          setIsConfirmingDiscard(false);
+        }}
         onSubmitEditing={saveText}
       />
       {isConfirmingDiscard ? (

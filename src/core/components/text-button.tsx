@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../theme/theme';
-
 import { AppText } from './app-text';
 import { Touchable, type TouchableProps } from './touchable';
 

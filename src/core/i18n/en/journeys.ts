@@ -1,7 +1,3 @@
-function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 export const journeys = {
   title: 'Journeys',
   endpoints: { from: 'From', to: 'To' },
@@ -64,23 +60,15 @@ export const journeys = {
   planForNow: 'Plan for now',
   earlier: 'Earlier',
   later: 'Later',
-  departsAt: (time: string): string => `Departs ${time}`,
-  arrivesAt: (timeOrDay: string): string => `Arrives ${timeOrDay}`,
+  timeSeparator: 'to',
+  arrivalDay: (day: string): string => `Arrives ${day}`,
   departurePassed: 'Departure time has passed',
   changeCount: (count: number): string =>
-    count === 0 ? 'Direct' : formatCount(count, 'change'),
+    count === 0 ? 'Direct' : count === 1 ? '1 change' : `${count} changes`,
   platform: (platform: string): string => `Platform ${platform}`,
   legModes: { train: 'Train', bus: 'Bus', walk: 'Walk', tube: 'Tube' },
   timeToChange: (duration: string): string => `${duration} to change`,
   includedWalk: (duration: string): string => `Includes ${duration} walk`,
-  durationUnits: {
-    short: {
-      hours: (count: number): string => `${count}\u00A0h`,
-      minutes: (count: number): string => `${count}\u00A0min`,
-    },
-    spoken: {
-      hours: (count: number): string => formatCount(count, 'hour'),
-      minutes: (count: number): string => formatCount(count, 'minute'),
-    },
-  },
+  hours: (count: number): string => `${count}\u00A0hr`,
+  minutes: (count: number): string => `${count}\u00A0min`,
 } as const;

@@ -13,8 +13,5 @@ export const savedStopsEditor = {
   nameHint: 'Leave it empty to use the stop’s own name.',
   delete: (name: string): string => `Delete ${name}`,
   deleted: (name: string): string => `Deleted ${name}`,
-  emptyTitle: 'No saved stops yet',
   emptyMessage: 'Find a station, bus stop or airport, then tap its star.',
-  search: 'Search',
-  readFailedMessage: 'Your saved stops haven’t been changed.',
 } as const;

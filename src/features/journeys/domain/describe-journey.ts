@@ -11,21 +11,19 @@ import { joinDetails, joinSpokenParts } from '@/core/i18n/join-text';
 import { strings } from '@/core/i18n/strings';
 
 import { countMinutes } from './journey-time';
+import { isRide } from './journey-timeline';
 
 const MINUTES_PER_HOUR = 60;
 
-/** Returns a duration such as "2 h 5 min" or "2 hours 5 minutes". */
-export function formatDuration(
-  totalMinutes: number,
-  style: keyof typeof strings.journeys.durationUnits = 'short'
-): string {
-  const units = strings.journeys.durationUnits[style];
+/** Returns a duration such as "2 hr 5 min". */
+export function formatDuration(totalMinutes: number): string {
+  const text = strings.journeys;
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
   const minutes = totalMinutes % MINUTES_PER_HOUR;
-  if (hours <= 0) return units.minutes(totalMinutes);
+  if (hours <= 0) return text.minutes(totalMinutes);
   return minutes === 0
-    ? units.hours(hours)
-    : `${units.hours(hours)} ${units.minutes(minutes)}`;
+    ? text.hours(hours)
+    : `${text.hours(hours)} ${text.minutes(minutes)}`;
 }
 
 /** Returns "Today", "Tomorrow" or the UK date, with its year if that is not the current one. */
@@ -43,24 +41,42 @@ export interface OptionDescription {
   /** Empty when the search, the departure and the arrival are all today. */
   readonly days: string;
   readonly details: string;
+  /** Results do not poll, so a live leg's tag states the time of the request. */
+  readonly liveTag: string;
+  /** One per leg; undefined for a walk. */
+  readonly legLabels: readonly (string | undefined)[];
   readonly hasDeparturePassed: boolean;
+  /** The visible words in their order, so that voice control matches them. */
   readonly spokenText: string;
+}
+
+interface SearchTimes {
+  readonly searchedTime: Instant;
+  readonly requestedAt: Instant;
+  readonly now: Instant;
 }
 
 export function describeOption(
   { departAt, arriveAt, durationMin, changes, legs }: JourneyOption,
-  {
-    searchedTime,
-    now,
-  }: { readonly searchedTime: Instant; readonly now: Instant }
+  { searchedTime, requestedAt, now }: SearchTimes
 ): OptionDescription {
   const text = strings.journeys;
-  const departureDay =
-    [now, searchedTime].some(
-      (reference) => getUkDayDifference(departAt, reference) !== 0
-    ) && formatDay(departAt, now);
-  const arrivalDay =
-    getUkDayDifference(arriveAt, departAt) !== 0 && formatUkDate(arriveAt);
+  const isOnAnotherDay = (instant: Instant): boolean =>
+    getUkDayDifference(instant, departAt) !== 0;
+  const days = [
+    [now, searchedTime, arriveAt].some(isOnAnotherDay) &&
+      formatDay(departAt, now),
+    isOnAnotherDay(arriveAt) && text.arrivalDay(formatUkDate(arriveAt)),
+  ];
+  const liveTag = text.liveAt(formatUkTime(requestedAt));
+  const legLabels = legs.map((leg) =>
+    isRide(leg)
+      ? joinDetails([
+          leg.line ?? text.legModes[leg.mode],
+          leg.isLive && liveTag,
+        ])
+      : undefined
+  );
   const platform = legs[0]?.platform;
   const hasDeparturePassed = countMinutes(departAt, now) > 0;
   const details = [
@@ -69,19 +85,17 @@ export function describeOption(
     hasDeparturePassed && text.departurePassed,
   ];
   return {
-    days: joinDetails([departureDay, arrivalDay && text.arrivesAt(arrivalDay)]),
+    days: joinDetails(days),
     details: joinDetails(details),
+    liveTag,
+    legLabels,
     hasDeparturePassed,
     spokenText: joinSpokenParts([
-      text.departsAt(formatUkTime(departAt)),
-      departureDay,
-      text.arrivesAt(formatUkTime(arriveAt)),
-      arrivalDay,
-      formatDuration(durationMin, 'spoken'),
+      ...days,
+      `${formatUkTime(departAt)} ${text.timeSeparator} ${formatUkTime(arriveAt)}`,
+      formatDuration(durationMin),
       ...details,
-      ...legs.map(({ mode, line = '' }) =>
-        `${line} ${text.legModes[mode]}`.trim()
-      ),
+      ...legLabels,
     ]),
   };
 }

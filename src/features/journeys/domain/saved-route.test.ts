@@ -1,18 +1,18 @@
 import { expect, it } from 'vitest';
 
-import {
-  CAMBRIDGE,
-  createStation,
-  NOW,
-  READING,
-} from '../testing/journey-fixtures';
+import { createLocation } from '@/testing/board-fixtures';
+
+import { CAMBRIDGE, NOW, READING } from '../testing/journey-fixtures';
 import { createSavedRoute, insertSavedRoute } from './saved-route';
 
 const route = createSavedRoute({ from: READING, to: CAMBRIDGE }, NOW);
 
 function createRoutes(length: number) {
   return Array.from({ length }, (_, index) =>
-    createSavedRoute({ from: READING, to: createStation(`S${index}`) }, NOW)
+    createSavedRoute(
+      { from: READING, to: createLocation('train', `S${index}`) },
+      NOW
+    )
   );
 }
 

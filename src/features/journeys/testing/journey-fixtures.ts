@@ -1,16 +1,15 @@
-import type { JourneyOption, Leg, Location } from '@rightaway/contract';
+import type { JourneyOption, Leg } from '@rightaway/contract';
+
+import { createLocation } from '@/testing/board-fixtures';
 
 import { countMinutes } from '../domain/journey-time';
 import { isRide } from '../domain/journey-timeline';
 
-export function createStation(code: string, name = code): Location {
-  return { id: `train-${code}`, mode: 'train', code, name, lat: 52, lon: -1 };
-}
+export { NOW } from '@/testing/board-fixtures';
 
-export const READING = createStation('RDG', 'Reading');
-export const CAMBRIDGE = createStation('CBG', 'Cambridge');
-export const BANGOR = createStation('ni-bangor', 'Bangor');
-export const NOW = new Date('2027-01-07T07:58:00Z');
+export const READING = createLocation('train', 'RDG', 'Reading');
+export const CAMBRIDGE = createLocation('train', 'CBG', 'Cambridge');
+export const BANGOR = createLocation('train', 'ni-bangor', 'Bangor');
 
 /** `start` and `end` are a time on 7 January 2027 and a name: "08:03 Reading". */
 export function createLeg(

@@ -1,13 +1,13 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 
+import { Button } from '@/core/components/button';
 import { ModalDialog } from '@/core/components/modal-dialog';
+import { Notice } from '@/core/components/notice';
 import { joinDetails } from '@/core/i18n/join-text';
 import { strings } from '@/core/i18n/strings';
 import { useDependencies } from '@/dependencies';
-import { Button } from '@/core/components/button';
-import { Notice } from '@/core/components/notice';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
 
 import {
   getUkDayStart,

@@ -28,7 +28,7 @@ const DELETE_SWIPE_DISTANCE = 110;
 interface PlannerRouteRowProps {
   readonly route: SavedRoute;
   readonly index: number;
-  /** Shows the label and delete buttons. */
+  /** A tap edits the label, and a delete button appears. */
   readonly isEditing: boolean;
   readonly onEditLabel: () => void;
 }
@@ -61,7 +61,16 @@ export function PlannerRouteRow({
   const { savedRoutesStore, toastStore } = useDependencies();
   const { colors } = useAppTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // A browser fires a click at the end of a mouse swipe.
+  const isSwipingRef = useRef(false);
   const name = getRouteName(route);
+  const spokenName = joinSpokenParts([name, route.label]);
+
+  function handlePress(): void {
+    if (isSwipingRef.current) return;
+    if (isEditing) onEditLabel();
+    else openResults({ ...route, timeType: 'depart' });
+  }
 
   async function deleteRoute(): Promise<void> {
     const result = await savedRoutesStore.deleteRoute(route.id);
@@ -78,17 +87,25 @@ export function PlannerRouteRow({
       testID="saved-route"
       rightThreshold={DELETE_SWIPE_DISTANCE}
       renderRightActions={() => <DeleteBackdrop />}
+      onSwipeableOpenStartDrag={() => {
+        isSwipingRef.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwipingRef.current = false;
+      }}
       onSwipeableWillOpen={playHapticTap}
       onSwipeableOpen={() => void deleteRoute()}
       childrenContainerStyle={[styles.row, { backgroundColor: colors.surface }]}
     >
       <ListRow
-        icon={Route}
+        icon={isEditing ? Pencil : Route}
         title={name}
         subtitle={route.label}
         trailing={!isEditing && <AppIcon icon={ChevronRight} />}
-        aria-label={joinSpokenParts([name, route.label])}
-        accessibilityHint={strings.journeys.routeHint}
+        aria-label={
+          isEditing ? strings.journeys.editLabelOf(spokenName) : spokenName
+        }
+        accessibilityHint={isEditing ? undefined : strings.journeys.routeHint}
         accessibilityActions={[
           { name: 'editLabel', label: strings.journeys.editLabel },
           { name: 'delete', label: strings.journeys.delete },
@@ -97,24 +114,16 @@ export function PlannerRouteRow({
           if (actionName === 'editLabel') onEditLabel();
           if (actionName === 'delete') void deleteRoute();
         }}
-        onPress={() => openResults({ ...route, timeType: 'depart' })}
+        onPress={handlePress}
         style={listStyles.rowText}
       />
       {isEditing && (
-        <>
-          <IconButton
-            icon={Pencil}
-            size="m"
-            label={strings.journeys.editLabelOf(name)}
-            onPress={onEditLabel}
-          />
-          <IconButton
-            icon={Trash}
-            size="m"
-            label={strings.journeys.deleteRoute(name)}
-            onPress={() => void deleteRoute()}
-          />
-        </>
+        <IconButton
+          icon={Trash}
+          size="m"
+          label={strings.journeys.deleteRoute(name)}
+          onPress={() => void deleteRoute()}
+        />
       )}
     </Swipeable>
   );

@@ -1,6 +1,5 @@
 import { formatUkTime, type JourneyOption } from '@rightaway/contract';
 import { useRecyclingState } from '@shopify/flash-list';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
@@ -9,7 +8,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/core/components/app-icon';
 import { AppText } from '@/core/components/app-text';
 import { Touchable } from '@/core/components/touchable';
-import { joinDetails } from '@/core/i18n/join-text';
 import { strings } from '@/core/i18n/strings';
 import { RADII, SPACING } from '@/core/theme/theme';
 import { useAppTheme } from '@/core/theme/theme-context';
@@ -18,7 +16,6 @@ import {
   describeOption,
   formatDuration,
 } from '../../../domain/describe-journey';
-import { isRide } from '../../../domain/journey-timeline';
 import type { JourneySearchState } from '../../stores/journey-search-store';
 import { useCurrentMinute } from '../../use-current-minute';
 import { LEG_ICONS, ResultsLabel } from './_results-label';
@@ -35,17 +32,14 @@ export function ResultsOption({
 }: ResultsOptionProps): ReactNode {
   const { colors } = useAppTheme();
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [option]);
-  const { days, details, hasDeparturePassed, spokenText } = describeOption(
-    option,
-    {
+  const { days, details, liveTag, legLabels, hasDeparturePassed, spokenText } =
+    describeOption(option, {
       searchedTime: search.request.time,
+      requestedAt: search.requestedAt,
       now: useCurrentMinute(),
-    }
-  );
+    });
   const color = hasDeparturePassed ? 'staleText' : 'text';
   const detailColor = hasDeparturePassed ? 'staleText' : 'secondaryText';
-  // Results do not poll, so "Live" always states its time.
-  const liveText = strings.journeys.liveAt(formatUkTime(search.requestedAt));
   return (
     <View
       testID="journey-option"
@@ -63,11 +57,13 @@ export function ResultsOption({
           </AppText>
         )}
         <View style={[styles.wrappingRow, styles.spread]}>
-          <View style={styles.wrappingRow}>
+          <View style={[styles.wrappingRow, styles.times]}>
             <AppText variant="figure" color={color}>
               {formatUkTime(option.departAt)}
             </AppText>
-            <AppIcon icon={ArrowRight} size="m" color={detailColor} />
+            <AppText color={detailColor}>
+              {strings.journeys.timeSeparator}
+            </AppText>
             <AppText variant="figure" color={color}>
               {formatUkTime(option.arriveAt)}
             </AppText>
@@ -82,17 +78,14 @@ export function ResultsOption({
         <View style={styles.footer}>
           <View style={[styles.wrappingRow, styles.legs]}>
             {option.legs.map((leg, index) =>
-              isRide(leg) ? (
+              legLabels[index] ? (
                 <View
                   key={index}
                   style={[styles.badge, { borderColor: colors.divider }]}
                 >
                   <ResultsLabel
                     icon={LEG_ICONS[leg.mode]}
-                    text={joinDetails([
-                      leg.line ?? strings.journeys.legModes[leg.mode],
-                      leg.isLive && liveText,
-                    ])}
+                    text={legLabels[index]}
                     variant="captionBold"
                     color={color}
                   />
@@ -110,7 +103,7 @@ export function ResultsOption({
           <AppIcon icon={isExpanded ? ChevronUp : ChevronDown} color={color} />
         </View>
       </Touchable>
-      {isExpanded && <ResultsTimeline legs={option.legs} liveText={liveText} />}
+      {isExpanded && <ResultsTimeline legs={option.legs} liveTag={liveTag} />}
     </View>
   );
 }
@@ -125,6 +118,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.s,
   },
+  times: { alignItems: 'baseline' },
   spread: { justifyContent: 'space-between' },
   footer: {
     flexDirection: 'row',

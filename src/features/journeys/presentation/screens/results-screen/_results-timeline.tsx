@@ -24,10 +24,10 @@ const DOT_PATTERN = [0.1, 7];
 
 interface SegmentDetailsProps {
   readonly segment: TimelineSegment;
-  readonly liveText: string;
+  readonly liveTag: string;
 }
 
-function SegmentDetails({ segment, liveText }: SegmentDetailsProps): ReactNode {
+function SegmentDetails({ segment, liveTag }: SegmentDetailsProps): ReactNode {
   const text = strings.journeys;
   const duration = formatDuration(segment.minutes);
   switch (segment.kind) {
@@ -46,7 +46,7 @@ function SegmentDetails({ segment, liveText }: SegmentDetailsProps): ReactNode {
             icon={LEG_ICONS[mode]}
             text={joinDetails([text.legModes[mode], line, duration])}
           />
-          {isLive && <ResultsLabel icon={Radio} text={liveText} />}
+          {isLive && <ResultsLabel icon={Radio} text={liveTag} />}
         </>
       );
     }
@@ -79,7 +79,7 @@ function Connector({
   const { colors, typography } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   // Centres the node on the first line of text.
-  const top = (typography.headline.lineHeight * fontScale - NODE_SIZE) / 2;
+  const top = (typography.bodyBold.lineHeight * fontScale - NODE_SIZE) / 2;
   return (
     <View aria-hidden style={{ top }}>
       <View
@@ -112,13 +112,12 @@ function Connector({
 
 interface ResultsTimelineProps {
   readonly legs: readonly Leg[];
-  /** The tag of a leg with live times. */
-  readonly liveText: string;
+  readonly liveTag: string;
 }
 
 export function ResultsTimeline({
   legs,
-  liveText,
+  liveTag,
 }: ResultsTimelineProps): ReactNode {
   const { colors } = useAppTheme();
   return (
@@ -129,10 +128,10 @@ export function ResultsTimeline({
       {listTimelineStops(legs).map(
         ({ time, name, platform, segment }, index) => (
           <View key={index} accessible role="listitem" style={styles.stop}>
-            <AppText variant="headline">{formatUkTime(time)}</AppText>
+            <AppText variant="bodyBold">{formatUkTime(time)}</AppText>
             <Connector segment={segment} />
             <View style={styles.fill}>
-              <AppText variant="headline">{name}</AppText>
+              <AppText variant="bodyBold">{name}</AppText>
               {platform !== undefined && (
                 <AppText variant="detailBold">
                   {strings.journeys.platform(platform)}
@@ -140,7 +139,7 @@ export function ResultsTimeline({
               )}
               {segment && (
                 <View style={styles.segment}>
-                  <SegmentDetails segment={segment} liveText={liveText} />
+                  <SegmentDetails segment={segment} liveTag={liveTag} />
                 </View>
               )}
             </View>

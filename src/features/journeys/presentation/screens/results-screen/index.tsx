@@ -1,9 +1,9 @@
+import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useStore } from 'zustand';
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { ButtonRow } from '@/core/components/button';
 import { IconButton } from '@/core/components/icon-button';

@@ -1,7 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
+import Sortable, {
+  type SortableGridDragEndParams,
+} from 'react-native-sortables';
 
 import { AppText } from '@/core/components/app-text';
 import { playHapticTap } from '@/core/haptics';
@@ -18,6 +20,7 @@ import {
 import { EditorRow, type EditorRowProps } from './_editor-row';
 
 const DRAGGED_ROW_SCALE = 1.02;
+const OTHER_ROW_OPACITY = 0.75;
 
 interface EditorListProps extends Pick<
   EditorRowProps,
@@ -67,7 +70,10 @@ export function EditorList({ stops, ...rowProps }: EditorListProps): ReactNode {
         dragActivationFailOffset={Infinity}
         enableActiveItemSnap={false}
         overDrag="vertical"
+        // Rows that grow would overlap their neighbours during a transition.
+        itemsLayoutTransitionMode="reorder"
         activeItemScale={DRAGGED_ROW_SCALE}
+        inactiveItemOpacity={OTHER_ROW_OPACITY}
         activationAnimationDuration={DURATIONS_MS.press}
         dropAnimationDuration={DURATIONS_MS.transition}
         onDragStart={playHapticTap}

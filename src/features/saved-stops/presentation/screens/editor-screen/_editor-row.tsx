@@ -96,8 +96,9 @@ export function EditorRow({
         <AppText variant="detail" color="secondaryText">
           {joinDetails([
             strings.common.modes[location.mode],
-            label !== undefined && location.name,
-            ...listLocationDetails(location),
+            ...(label === undefined
+              ? listLocationDetails(location)
+              : [location.name, location.indicator]),
           ])}
         </AppText>
       </View>

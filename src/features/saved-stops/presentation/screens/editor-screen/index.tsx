@@ -8,7 +8,6 @@ import { MessageView } from '@/core/components/message-view';
 import { RenameDialog } from '@/core/components/rename-dialog';
 import { Screen } from '@/core/components/screen';
 import { TextButton } from '@/core/components/text-button';
-import { getErrorText } from '@/core/errors/app-error';
 import { strings } from '@/core/i18n/strings';
 import { useDependencies } from '@/dependencies';
 
@@ -37,8 +36,8 @@ export function EditorScreen(): ReactNode {
       {state.status === 'failed' ? (
         <MessageView
           icon={TriangleAlert}
-          title={getErrorText(state.error)}
-          message={text.readFailedMessage}
+          title={strings.boards.savedStopsFailedTitle}
+          message={strings.boards.savedStopsFailedMessage}
           actions={[
             {
               label: strings.common.retry,
@@ -49,11 +48,11 @@ export function EditorScreen(): ReactNode {
       ) : state.value.length === 0 ? (
         <MessageView
           icon={Star}
-          title={text.emptyTitle}
+          title={strings.boards.noSavedStopsTitle}
           message={text.emptyMessage}
           actions={[
             {
-              label: text.search,
+              label: strings.boards.menu.search,
               icon: Search,
               onPress: () => router.replace('/search'),
             },

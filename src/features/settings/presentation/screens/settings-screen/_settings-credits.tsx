@@ -11,12 +11,16 @@ import { strings } from '@/core/i18n/strings';
 import { SPACING } from '@/core/theme/theme';
 import { useAppTheme } from '@/core/theme/theme-context';
 
+const ANCHOR_ATTRIBUTES = { target: '_blank', rel: 'noreferrer' } as const;
+/** Link reads the attributes as props, and react-native-web from `hrefAttrs`. */
+const LINK_PROPS = { ...ANCHOR_ATTRIBUTES, hrefAttrs: ANCHOR_ATTRIBUTES };
+
 export function SettingsCredits(): ReactNode {
   const { colors } = useAppTheme();
   return (
     <View style={styles.list}>
       {strings.settings.credits.map(({ subject, credit, url }) => (
-        <Link key={subject} asChild href={url} target="_blank" rel="noreferrer">
+        <Link key={subject} asChild href={url} {...LINK_PROPS}>
           {/* Link's slot accepts a style object, not an array. */}
           <Touchable
             role="link"

@@ -4,8 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppIcon } from '@/core/components/app-icon';
-import { AppText } from '@/core/components/app-text';
+import { ClockText } from '@/core/components/clock-text';
 import { ListRow } from '@/core/components/list-row';
 import { joinSpokenParts } from '@/core/i18n/join-text';
 import { strings } from '@/core/i18n/strings';
@@ -46,11 +45,7 @@ export function SettingsThemes({
               icon={isSelected ? CircleCheck : Circle}
               title={name}
               subtitle={description}
-              trailing={
-                <AppText aria-hidden variant="clock">
-                  {clockTime}
-                </AppText>
-              }
+              trailing={<ClockText aria-hidden time={clockTime} />}
               onPress={() => onChange(themeName)}
               style={[
                 styles.option,

@@ -32,22 +32,29 @@ interface TermRecord {
   readonly postings: number[];
 }
 
+/** Yields each column, and undefined at other points where it can pause. */
 export function* encodeTermTable(
   entries: readonly SearchEntry[]
-): Generator<Columns> {
+): Generator<Columns | undefined> {
   const recordsByTerm = new Map<string, TermRecord>();
-  const entryRecords = entries.map(({ nameTerms, localityTerms }, entry) =>
-    nameTerms.concat(localityTerms).map((term) => {
-      let record = recordsByTerm.get(term);
-      if (!record) {
-        record = { id: 0, postings: [] };
-        recordsByTerm.set(term, record);
-      }
-      const { postings } = record;
-      if (postings[postings.length - 1] !== entry) postings.push(entry);
-      return record;
-    })
-  );
+  function addPosting(term: string, entry: number): TermRecord {
+    let record = recordsByTerm.get(term);
+    if (!record) {
+      record = { id: 0, postings: [] };
+      recordsByTerm.set(term, record);
+    }
+    const { postings } = record;
+    if (postings[postings.length - 1] !== entry) postings.push(entry);
+    return record;
+  }
+
+  const entryRecords: TermRecord[][] = [];
+  for (const [entry, { nameTerms, localityTerms }] of entries.entries()) {
+    entryRecords.push(
+      nameTerms.concat(localityTerms).map((term) => addPosting(term, entry))
+    );
+    yield;
+  }
 
   const terms = Array.from(recordsByTerm.keys()).sort();
   const records = terms.flatMap((term) => recordsByTerm.get(term) ?? []);

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 
 import { listStyles, RowSeparator } from '@/core/components/list-row';
 import type { strings } from '@/core/i18n/strings';
+import { LAYOUT } from '@/core/theme/theme';
 
 import { LocationRow } from '../location-row';
 
@@ -37,11 +38,12 @@ export function SearchList({
       ref={listRef}
       testID="location-list"
       data={locations}
-      // Index keys reuse each row in place, which keeps the focus order.
+      // With index keys, a keystroke updates each row in place.
       keyExtractor={(_, index) => String(index)}
       renderItem={({ item }) => (
         <LocationRow location={item} onSelect={onSelect} />
       )}
+      drawDistance={LAYOUT.rowHeight * 2}
       ItemSeparatorComponent={RowSeparator}
       ListFooterComponent={footer}
       contentContainerStyle={listStyles.content}

@@ -30,6 +30,7 @@ async function typeQuery(query) {
     await screen.findByLabelText(/^Search sta/),
     query
   );
+  await act(() => jest.advanceTimersByTime(1));
 }
 
 async function pressButton(name) {
@@ -89,7 +90,7 @@ test('an opened result heads the ten recent locations until cleared', async () =
   expect(screen.getByText('Board: Edinburgh Waverley')).toBeOnTheScreen();
 
   await act(() => router.back());
-  await pressButton('Clear');
+  await typeQuery('');
   const labels = await listRowLabels();
   expect(labels[0]).toMatch(/^Edinburgh/);
   expect(new Set(labels).size).toBe(10);

@@ -1,6 +1,10 @@
 import { estimateAirportRankWeight } from '../../rank-weight';
 import { defineTableFormat } from '../csv/read-table';
-import { normalizeText, parseDecimal, parseLocation } from './parse-cells';
+import {
+  normalizeText,
+  parseLocation,
+  readNameAndPosition,
+} from './parse-cells';
 
 const ISLAND_GROUP = /Isles|Islands|Shetland/;
 
@@ -34,9 +38,7 @@ export const airportsFormat = defineTableFormat({
     return parseLocation({
       mode: 'air',
       code,
-      name: getCell('name'),
-      lat: parseDecimal(getCell('lat')),
-      lon: parseDecimal(getCell('lon')),
+      ...readNameAndPosition(getCell),
       locality: normalizeText(town),
       parentLocality: ISLAND_GROUP.test(region)
         ? normalizeText(region)

@@ -57,6 +57,16 @@ export function normalizeName(text: string): string {
     : name.charAt(0).toUpperCase() + name.slice(1);
 }
 
+export function readNameAndPosition(
+  getCell: (column: 'name' | 'lat' | 'lon') => string
+): Pick<Location, 'name' | 'lat' | 'lon'> {
+  return {
+    name: getCell('name'),
+    lat: parseDecimal(getCell('lat')),
+    lon: parseDecimal(getCell('lon')),
+  };
+}
+
 /** Applies the checks of name and position that every source shares. */
 export function parseLocation(
   fields: Omit<Location, 'id'>

@@ -1,6 +1,10 @@
 import { estimateStationRankWeight } from '../../rank-weight';
 import { defineTableFormat } from '../csv/read-table';
-import { parseDecimal, parseGroupedNumber, parseLocation } from './parse-cells';
+import {
+  parseGroupedNumber,
+  parseLocation,
+  readNameAndPosition,
+} from './parse-cells';
 
 const CRS_CODE = /^[A-Z]{3}$/;
 const MAX_PASSENGER_COUNT = 1_000_000_000;
@@ -18,9 +22,7 @@ export const stationsFormat = defineTableFormat({
     return parseLocation({
       mode: 'train',
       code,
-      name: getCell('name'),
-      lat: parseDecimal(getCell('lat')),
-      lon: parseDecimal(getCell('lon')),
+      ...readNameAndPosition(getCell),
       rankWeight: estimateStationRankWeight(code),
     });
   },

@@ -5,8 +5,8 @@ import { defineTableFormat } from '../csv/read-table';
 import {
   isAtcoCode,
   normalizeText,
-  parseDecimal,
   parseLocation,
+  readNameAndPosition,
   removeDigitGrouping,
 } from './parse-cells';
 
@@ -40,9 +40,7 @@ export const translinkStopsFormat = defineTableFormat({
     return parseLocation({
       mode: 'bus',
       code,
-      name: getCell('name'),
-      lat: parseDecimal(getCell('lat')),
-      lon: parseDecimal(getCell('lon')),
+      ...readNameAndPosition(getCell),
       locality: describeDistrict(normalizeText(getCell('district'))),
     });
   },
@@ -69,9 +67,7 @@ export const translinkStationsFormat = defineTableFormat({
     return parseLocation({
       mode: 'train',
       code,
-      name: getCell('name'),
-      lat: parseDecimal(getCell('lat')),
-      lon: parseDecimal(getCell('lon')),
+      ...readNameAndPosition(getCell),
       locality: 'Northern Ireland',
       aliases: alternativeName ? [alternativeName] : undefined,
       rankWeight: estimateStationRankWeight(code),

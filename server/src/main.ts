@@ -3,7 +3,6 @@ import { Socket } from 'node:net';
 
 import { SECOND_MS } from '@rightaway/contract';
 import closeWithGrace from 'close-with-grace';
-import pino from 'pino';
 
 import { buildServer } from './build-server';
 import {
@@ -13,6 +12,7 @@ import {
 } from './commands/run-command';
 import { openDatabase } from './database/database';
 import { hasLocations, NO_LOCATIONS_MESSAGE } from './database/has-locations';
+import { createBufferedLogStream } from './http/logging';
 import { startListening } from './http/start-listening';
 
 const WEB_DIRECTORY = 'dist/web';
@@ -20,13 +20,6 @@ const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
 const SOCKET_INACTIVITY_TIMEOUT_MS = 20 * SECOND_MS;
 const SHUTDOWN_TIMEOUT_MS = 15 * SECOND_MS;
 const DRAIN_INTERVAL_MS = 100;
-
-/** Saves a system call per request, and drops lines if standard output stalls. */
-const LOG_BUFFERING = {
-  minLength: 4096,
-  maxLength: 16 * 1024 * 1024,
-  periodicFlush: 100,
-};
 
 /**
  * A connection that a network fault has silenced would keep its pool slot for
@@ -50,7 +43,7 @@ await runCommand(async () => {
   const { server } = await buildServer({
     config,
     database,
-    logStream: pino.destination(LOG_BUFFERING),
+    logStream: createBufferedLogStream(),
     webDirectory: existsSync(WEB_DIRECTORY) ? WEB_DIRECTORY : undefined,
   });
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err, signal }) => {

@@ -5,6 +5,10 @@ import {
   LogController,
   type LogLevel,
 } from 'fastify';
+import pino from 'pino';
+
+const BUFFER_BYTES = 4096;
+const FLUSH_INTERVAL_MS = 100;
 
 export interface LogStream {
   readonly write: (line: string) => void;
@@ -48,4 +52,15 @@ export function createLoggingOptions(
     // A request writes one line, so it needs no logger with a request id.
     childLoggerFactory: (logger) => logger,
   };
+}
+
+/** Writes to standard output in batches, which saves a system call per request. */
+export function createBufferedLogStream(): LogStream {
+  const stream = pino.destination({
+    sync: true,
+    minLength: BUFFER_BYTES,
+    periodicFlush: FLUSH_INTERVAL_MS,
+  });
+  process.on('exit', () => stream.flushSync());
+  return stream;
 }

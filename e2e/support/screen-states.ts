@@ -182,7 +182,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   },
   'results-expanded': {
     path: RESULTS_PATH,
-    prepare: clickButton(/^Departs/),
+    prepare: clickButton(/\d\d:\d\d to /),
     expectedText: 'to change',
   },
   'results-loading': {

@@ -2,7 +2,6 @@ import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 
-import { readEnvironmentFile } from '@rightaway/server/commands/run-command';
 import {
   type Database,
   openDatabase,
@@ -10,6 +9,8 @@ import {
 import { migrateDatabase } from '@rightaway/server/database/migrate';
 import { describeError } from '@rightaway/server/describe-error';
 import pg from 'pg';
+
+import { readSetting } from './read-setting';
 
 /** Debian's and Fedora's socket directory, then Homebrew's. */
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
@@ -47,10 +48,7 @@ function getDefaultServerUrl(): string {
  * and role, so sample data never reaches the database that it names.
  */
 function getDatabaseUrl(databaseName: string): string {
-  const serverUrl =
-    process.env.DATABASE_URL ||
-    readEnvironmentFile().DATABASE_URL ||
-    getDefaultServerUrl();
+  const serverUrl = readSetting('DATABASE_URL') ?? getDefaultServerUrl();
   // The URL class rejects the socket form `postgresql://user@/name`.
   const authorityAndPath = /^(postgres(?:ql)?:\/\/[^/?]*)[^?]*/;
   if (!authorityAndPath.test(serverUrl)) {

@@ -1,3 +1,7 @@
+function preventLineBreak(distance: string): string {
+  return distance.replace(' ', '\u00A0');
+}
+
 export const nearby = {
   title: 'Nearby stops',
   updateLocation: 'Update my location',
@@ -8,12 +12,12 @@ export const nearby = {
     metres < 1000 ? `${metres} m` : `${Number((metres / 1000).toFixed(1))} km`,
   formatSpokenDistance: (distance: string): string => `${distance} away`,
   formatStopCount: (stopCount: number, radius: string): string =>
-    `${stopCount} bus ${stopCount === 1 ? 'stop' : 'stops'} within ${radius}`,
+    `${stopCount} bus ${stopCount === 1 ? 'stop' : 'stops'} within ${preventLineBreak(radius)}`,
   approximateTitle: 'Location approximate',
   formatApproximateMessage: (accuracy: string): string =>
-    `Accurate to about ${accuracy}`,
+    `Accurate to about ${preventLineBreak(accuracy)}`,
   formatEmptyTitle: (radius: string): string =>
-    `No bus stops within ${radius.replace(' ', '\u00A0')}`,
+    `No bus stops within ${preventLineBreak(radius)}`,
   emptyMessage: 'Search for a stop, station or airport by name.',
   openSettings: 'Open settings',
   searchInstead: 'Search instead',

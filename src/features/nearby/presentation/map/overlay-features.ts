@@ -16,7 +16,8 @@ import { getStopLetters } from '../../domain/stop-letters';
 const CIRCLE_STEP_DEGREES = 4;
 /** Points east until it is rotated. */
 const ARROW_GLYPH = '»';
-const DOT_GLYPH = '•';
+/** Labels avoid symbols but not circles, so the position and stations hide one. */
+const DOT_SYMBOL = { symbol: '•', symbolSize: 20, rotation: 0 };
 
 export type FeatureKind =
   | 'area'
@@ -117,7 +118,7 @@ function getStopSymbol(stop: Location): {
     };
   }
   return stop.bearing === undefined
-    ? { symbol: DOT_GLYPH, symbolSize: 20, rotation: 0 }
+    ? DOT_SYMBOL
     : {
         symbol: ARROW_GLYPH,
         symbolSize: 22,
@@ -138,6 +139,7 @@ function createMarkerFeatures(marker: Marker): Feature[] {
         })
       : createFeature('station', createPoint(marker), {
           name: strings.nearby.map.formatStationName(name),
+          ...DOT_SYMBOL,
         }),
   ];
 }
@@ -170,7 +172,7 @@ export function createOverlay({
           )
         )
       ),
-      createFeature('position', createPoint(position)),
+      createFeature('position', createPoint(position), DOT_SYMBOL),
       ...markers.flatMap(createMarkerFeatures),
     ],
   };

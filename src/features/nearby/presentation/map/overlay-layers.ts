@@ -105,7 +105,7 @@ export function createOverlayLayers(
         color: colors.text,
         layout: {
           ...BESIDE_MARKER,
-          'text-radial-offset': 1.1,
+          'text-radial-offset': 1.4,
         },
       }),
     },
@@ -129,7 +129,9 @@ export function createOverlayLayers(
       ...outline,
     }),
     {
-      ...selectFeatures('stop', 'stopSymbol'),
+      id: 'symbol',
+      source: OVERLAY_SOURCE_ID,
+      filter: ['has', 'symbol'],
       ...createLabelStyle(theme, {
         property: 'symbol',
         size: ['get', 'symbolSize'],

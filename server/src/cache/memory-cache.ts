@@ -26,6 +26,7 @@ export function createMemoryCache(): MemoryCache {
       ENTRY_OVERHEAD_BYTES +
       result.map(({ json, gzip }) => json.length + gzip.length).unwrapOr(0),
     ttlAutopurge: true,
+    ttlResolution: 0,
   });
 
   return {

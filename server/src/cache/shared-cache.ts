@@ -12,7 +12,7 @@ import { createTimeoutError } from '../feeds/send-http-request';
 import { type EncodedBody, restoreBody } from '../http/encoded-body';
 
 /** Short, so that another instance takes over from a killed one in time. */
-const LEASE_MS = 3 * SECOND_MS;
+const LEASE_MS = 5 * SECOND_MS;
 const LEASE_RENEWAL_INTERVAL_MS = SECOND_MS;
 const MIN_POLL_INTERVAL_MS = 10;
 const MAX_POLL_INTERVAL_MS = 200;

@@ -1,11 +1,5 @@
 import { SECOND_MS } from '@rightaway/contract';
-import {
-  circuitBreaker,
-  ConsecutiveBreaker,
-  handleAll,
-  timeout,
-  TimeoutStrategy,
-} from 'cockatiel';
+import { circuitBreaker, ConsecutiveBreaker, handleAll } from 'cockatiel';
 import type { FastifyBaseLogger } from 'fastify';
 import { err, ok } from 'neverthrow';
 
@@ -13,12 +7,30 @@ import { ApiError, type ApiResult } from '../api-error';
 import { describeError } from '../describe-error';
 
 const QUERY_TIMEOUT_MS = 2 * SECOND_MS;
+const TIMER_TICK_MS = 50;
 const RETRY_INTERVAL_MS = SECOND_MS;
 const MAX_CONSECUTIVE_FAILURE_COUNT = 2;
 
 export type GuardQuery = <Value>(
   executeQuery: () => Promise<Value>
 ) => Promise<ApiResult<Value>>;
+
+/**
+ * Counts timer ticks instead of elapsed time. Otherwise an overloaded instance
+ * would take its own delay for an outage, and stop sharing provider calls.
+ */
+function addTimeout<Value>(query: Promise<Value>): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    let remainingMs = QUERY_TIMEOUT_MS;
+    const timer = setInterval(() => {
+      remainingMs -= TIMER_TICK_MS;
+      if (remainingMs > 0) return;
+      clearInterval(timer);
+      reject(new Error(`Query timed out after ${QUERY_TIMEOUT_MS} ms`));
+    }, TIMER_TICK_MS);
+    query.finally(() => clearInterval(timer)).then(resolve, reject);
+  });
+}
 
 /**
  * For queries that a board can do without. A slow or unreachable database
@@ -36,14 +48,10 @@ export function createQueryGuard(logger: FastifyBaseLogger): GuardQuery {
     )
   );
   breaker.onReset(() => logger.info('Database is available again'));
-  const timeoutPolicy = timeout(QUERY_TIMEOUT_MS, {
-    strategy: TimeoutStrategy.Aggressive,
-    abortOnReturn: false,
-  });
 
   return (executeQuery) =>
     breaker
-      .execute(() => timeoutPolicy.execute(executeQuery))
+      .execute(() => addTimeout(executeQuery()))
       .then(
         (value) => ok(value),
         () =>

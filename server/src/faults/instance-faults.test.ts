@@ -24,7 +24,7 @@ test.concurrent(
     const slowRequest = interceptBoardRequest(provider);
     const slowBoard = requestBoard(fetcher, 'train-YRK');
     // Longer than a lease that is not renewed.
-    setTimeout((await slowRequest).sendValidResponse, 4000);
+    setTimeout((await slowRequest).sendValidResponse, 5500);
     expect([
       await requestBoard(follower, 'train-YRK'),
       await slowBoard,

@@ -1,3 +1,4 @@
+import { locationListSchema } from '@rightaway/contract';
 import {
   createContext,
   type ReactNode,
@@ -24,9 +25,36 @@ import {
   createServiceStores,
   type ServiceStores,
 } from '@/features/boards/presentation/stores/service-stores';
-import { createJourneysDependencies } from '@/features/journeys/dependencies';
-import { createLocationsDependencies } from '@/features/locations/dependencies';
-import { createNearbyDependencies } from '@/features/nearby/dependencies';
+import { createJourneyFetcher } from '@/features/journeys/data/journey-api';
+import type { JourneyQuery } from '@/features/journeys/domain/journey-query';
+import { savedRouteListSchema } from '@/features/journeys/domain/saved-route';
+import {
+  createJourneySearchStore,
+  type JourneySearchStore,
+} from '@/features/journeys/presentation/stores/journey-search-store';
+import {
+  createSavedRoutesStore,
+  type SavedRoutesStore,
+} from '@/features/journeys/presentation/stores/saved-routes-store';
+import { createIndexFiles } from '@/features/locations/data/index-files';
+import { createLocationIndexRepository } from '@/features/locations/data/location-index-repository';
+import { refreshRecordSchema } from '@/features/locations/domain/index-refresh';
+import {
+  createLocationIndexStore,
+  type LocationIndexStore,
+} from '@/features/locations/presentation/stores/location-index-store';
+import {
+  createRecentLocationsStore,
+  type RecentLocationsStore,
+} from '@/features/locations/presentation/stores/recent-locations-store';
+import { locationSettings } from '@/features/nearby/data/location-settings';
+import { positionSource } from '@/features/nearby/data/position-source';
+import { createServerStopSource } from '@/features/nearby/data/server-stop-source';
+import type { StopSource } from '@/features/nearby/domain/find-nearby-stops';
+import type {
+  LocationSettings,
+  PositionSource,
+} from '@/features/nearby/domain/position';
 import { savedStopListSchema } from '@/features/saved-stops/domain/saved-stop';
 import {
   createCurrentPageStore,
@@ -42,22 +70,28 @@ import {
   settingsSchema,
 } from '@/features/settings/domain/settings';
 
-export type Dependencies = CoreDependencies &
-  ReturnType<typeof createLocationsDependencies> &
-  ReturnType<typeof createNearbyDependencies> &
-  ReturnType<typeof createJourneysDependencies> & {
-    readonly boardStores: BoardStores;
-    readonly serviceStores: ServiceStores;
-    readonly currentPageStore: CurrentPageStore;
-    readonly savedStopsStore: SavedStopsStore;
-    readonly settingsStore: PersistentStore<Settings>;
-  };
+export interface Dependencies extends Pick<
+  CoreDependencies,
+  'clock' | 'toastStore'
+> {
+  readonly boardStores: BoardStores;
+  readonly serviceStores: ServiceStores;
+  readonly currentPageStore: CurrentPageStore;
+  readonly savedStopsStore: SavedStopsStore;
+  readonly settingsStore: PersistentStore<Settings>;
+  readonly locationIndexStore: LocationIndexStore;
+  readonly recentLocationsStore: RecentLocationsStore;
+  readonly fetchServerStops: StopSource;
+  readonly locationSettings: LocationSettings;
+  readonly positionSource: PositionSource;
+  readonly savedRoutesStore: SavedRoutesStore;
+  readonly createJourneySearch: (query: JourneyQuery) => JourneySearchStore;
+}
 
 /** Builds the app's object graph. */
 export function createDependencies(environment: Environment): Dependencies {
-  const core = createCoreDependencies(environment);
-  const { clock, storage, createCollectionStore } = core;
-  const locations = createLocationsDependencies(core);
+  const { apiClient, clock, storage, toastStore, createCollectionStore } =
+    createCoreDependencies(environment);
   const currentPageStore = createCurrentPageStore(
     createStorageEntry({ storage, name: 'current-page', schema: z.string() })
   );
@@ -70,19 +104,19 @@ export function createDependencies(environment: Environment): Dependencies {
     currentPageStore,
     clock,
   });
-  const repository = createDepartureRepository(core.apiClient);
+  const repository = createDepartureRepository(apiClient);
   const cache = createBoardCache({
     storage,
     isSavedBoard: savedStopsStore.isSavedBoard,
-    reportError: core.toastStore.showError,
+    reportError: toastStore.showError,
   });
+  const fetchJourneys = createJourneyFetcher(apiClient);
+
   return {
-    ...core,
+    clock,
+    toastStore,
     boardStores: createBoardStores({ repository, cache, clock }),
     serviceStores: createServiceStores({ repository, clock }),
-    ...locations,
-    ...createNearbyDependencies({ ...core, ...locations }),
-    ...createJourneysDependencies(core),
     currentPageStore,
     savedStopsStore,
     settingsStore: createCollectionStore({
@@ -90,6 +124,38 @@ export function createDependencies(environment: Environment): Dependencies {
       schema: settingsSchema,
       defaultValue: DEFAULT_SETTINGS,
     }),
+    locationIndexStore: createLocationIndexStore(
+      createLocationIndexRepository({
+        files: createIndexFiles(),
+        refreshEntry: createStorageEntry({
+          storage,
+          name: 'index-refresh',
+          schema: refreshRecordSchema,
+        }),
+        apiClient,
+        clock,
+      })
+    ),
+    recentLocationsStore: createRecentLocationsStore(
+      createCollectionStore({
+        name: 'recent-locations',
+        schema: locationListSchema,
+        defaultValue: [],
+      })
+    ),
+    fetchServerStops: createServerStopSource(apiClient),
+    locationSettings,
+    positionSource,
+    savedRoutesStore: createSavedRoutesStore(
+      createCollectionStore({
+        name: 'saved-routes',
+        schema: savedRouteListSchema,
+        defaultValue: [],
+      }),
+      clock
+    ),
+    createJourneySearch: (query) =>
+      createJourneySearchStore({ query, fetchJourneys, clock }),
   };
 }
 

@@ -15,6 +15,7 @@ import {
   TEST_METADATA,
 } from '../testing/test-index';
 import { encodeIntegers } from './columns';
+import { encodePackedIntegers, openPackedIntegers } from './packed-integers';
 
 const bytes = encodeTestIndex();
 const offsets = [...bytes.keys()];
@@ -65,6 +66,26 @@ describe('encodeLocationIndex', () => {
 
   it.each([2 ** 32, -1, 0.5])('refuses %d in a column', (value) => {
     expect(() => encodeIntegers('column', [value])).toThrow(RangeError);
+    expect(() => encodePackedIntegers('column', [0, value])).toThrow(
+      RangeError
+    );
+  });
+
+  it('packs integers of every bit width without loss', () => {
+    for (let bitWidth = 0; bitWidth <= 32; bitWidth += 1) {
+      const values = Array.from(
+        { length: 200 },
+        (_, index) => (index * 2_654_435_761) % 2 ** bitWidth
+      );
+      const columns = encodePackedIntegers('column', values);
+      const { length, readValue } = openPackedIntegers(
+        (name) => columns[name],
+        'column'
+      );
+      expect(Array.from({ length }, (_, index) => readValue(index))).toEqual(
+        values
+      );
+    }
   });
 });
 

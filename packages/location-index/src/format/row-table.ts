@@ -7,15 +7,12 @@ import {
 } from '@rightaway/contract';
 
 import { normalizeCode } from '../text/normalize-text';
+import { encodeCodes, openCodes } from './code-columns';
 import {
-  type Column,
   type Columns,
-  encodeDictionary,
   encodeIntegers,
-  encodeStrings,
   type GetColumn,
-  openDictionary,
-  openStrings,
+  type Range,
 } from './columns';
 import {
   compareKeys,
@@ -24,6 +21,8 @@ import {
   findPrefixRange,
   type SortedKeys,
 } from './ordering';
+import { encodePackedIntegers, openPackedIntegers } from './packed-integers';
+import { encodeDictionary, openDictionary } from './string-columns';
 
 /** Five decimals, about one metre. */
 const UNITS_PER_DEGREE = 100_000;
@@ -51,7 +50,7 @@ export interface RowTable {
   readLocation(row: number): Location;
   /** Rows whose code or short code, normalized, equals `code`. */
   findRowsByCode(code: string): number[];
-  findRowsByCodePrefix(prefix: string): Column;
+  findRowsByCodePrefix(prefix: string): number[];
   findRowsInBox(box: BoundingBox): number[];
 }
 
@@ -59,12 +58,12 @@ function encodeCoordinate(degrees: number): number {
   return Math.round(degrees * UNITS_PER_DEGREE) + COORDINATE_BIAS;
 }
 
-function decodeCoordinate(units = 0): number {
+function decodeCoordinate(units: number): number {
   return (units - COORDINATE_BIAS) / UNITS_PER_DEGREE;
 }
 
 /** Orders positions by latitude band, then by longitude. */
-function getPositionKey(latUnits = 0, lonUnits = 0): number {
+function getPositionKey(latUnits: number, lonUnits: number): number {
   return Math.floor(latUnits / BAND_UNITS) * 4 * COORDINATE_BIAS + lonUnits;
 }
 
@@ -75,7 +74,7 @@ function encodeRowOrder(name: string, keys: (string | number)[]): Columns {
     (first, second) =>
       compareKeys(keys[first] ?? '', keys[second] ?? '') || first - second
   );
-  return encodeIntegers(name, rows);
+  return encodePackedIntegers(name, rows);
 }
 
 export function* encodeRowTable(rows: readonly Location[]): Generator<Columns> {
@@ -85,12 +84,9 @@ export function* encodeRowTable(rows: readonly Location[]): Generator<Columns> {
     'modes',
     rows.map(({ mode }) => STORED_MODES.indexOf(mode))
   );
-  yield encodeIntegers('lats', lats);
-  yield encodeIntegers('lons', lons);
-  yield encodeStrings(
-    'codes',
-    rows.map(({ code, shortCode = '' }) => `${code} ${shortCode}`)
-  );
+  yield encodePackedIntegers('lats', lats);
+  yield encodePackedIntegers('lons', lons);
+  yield encodeCodes(rows);
   yield encodeDictionary(
     'names',
     rows.map(({ name }) => name)
@@ -115,45 +111,45 @@ export function* encodeRowTable(rows: readonly Location[]): Generator<Columns> {
   );
   yield encodeRowOrder(
     'rowsByPosition',
-    lats.map((lat, row) => getPositionKey(lat, lons[row]))
+    lats.map((lat, row) => getPositionKey(lat, lons[row] ?? 0))
   );
 }
 
 interface RowOrder<Key> extends SortedKeys<Key> {
-  readonly rows: Column;
+  readonly listRows: (range: Range) => number[];
 }
 
 export function openRowTable(getColumn: GetColumn): RowTable {
   const modes = getColumn('modes');
-  const lats = getColumn('lats');
-  const lons = getColumn('lons');
-  const readCodePair = openStrings(getColumn, 'codes');
-  const readName = openDictionary(getColumn, 'names');
-  const readLocalities = openDictionary(getColumn, 'localities');
-  const readAttributes = openDictionary(getColumn, 'attributes');
+  const readLat = openPackedIntegers(getColumn, 'lats').readValue;
+  const readLon = openPackedIntegers(getColumn, 'lons').readValue;
+  const readCodes = openCodes(getColumn);
+  const readName = openDictionary(getColumn, { name: 'names', parse: String });
+  const readLocalities = openDictionary<StoredLocalities>(getColumn, {
+    name: 'localities',
+    parse: JSON.parse,
+  });
+  const readAttributes = openDictionary<StoredAttributes>(getColumn, {
+    name: 'attributes',
+    parse: JSON.parse,
+  });
 
   function readMode(row: number): Mode {
     return STORED_MODES[modes[row] ?? 0] ?? 'bus';
-  }
-
-  function readCodes(row: number): { code: string; shortCode: string } {
-    const pair = readCodePair(row);
-    const separatorIndex = pair.indexOf(' ');
-    return {
-      code: pair.slice(0, separatorIndex),
-      shortCode: pair.slice(separatorIndex + 1),
-    };
   }
 
   function openRowOrder<Key>(
     name: string,
     getRowKey: (row: number) => Key
   ): RowOrder<Key> {
-    const rows = getColumn(name);
+    const { length, readValue } = openPackedIntegers(getColumn, name);
     return {
-      rows,
-      length: rows.length,
-      getKey: (index) => getRowKey(rows[index] ?? 0),
+      length,
+      listRows: ({ start, end }) =>
+        Array.from({ length: end - start }, (_, index) =>
+          readValue(start + index)
+        ),
+      getKey: (index) => getRowKey(readValue(index)),
     };
   }
 
@@ -164,28 +160,27 @@ export function openRowTable(getColumn: GetColumn): RowTable {
     normalizeCode(readCodes(row).shortCode)
   );
   const positionOrder = openRowOrder('rowsByPosition', (row) =>
-    getPositionKey(lats[row], lons[row])
+    getPositionKey(readLat(row), readLon(row))
   );
 
   return {
-    rowCount: lats.length,
+    rowCount: modes.length,
     readMode,
     readId: (row) => createLocationId(readMode(row), readCodes(row).code),
 
     readLocation(row) {
       const mode = readMode(row);
       const { code, shortCode } = readCodes(row);
-      const localities: StoredLocalities = JSON.parse(readLocalities(row));
-      const attributes: StoredAttributes = JSON.parse(readAttributes(row));
-      const [indicator, bearing, rankWeight, aliases] = attributes;
+      const localities = readLocalities(row);
+      const [indicator, bearing, rankWeight, aliases] = readAttributes(row);
       return {
         id: createLocationId(mode, code),
         mode,
         code,
         name: readName(row),
         indicator: indicator ?? undefined,
-        lat: decodeCoordinate(lats[row]),
-        lon: decodeCoordinate(lons[row]),
+        lat: decodeCoordinate(readLat(row)),
+        lon: decodeCoordinate(readLon(row)),
         locality: localities[0] ?? undefined,
         parentLocality: localities[1] ?? undefined,
         bearing: bearing ?? undefined,
@@ -196,15 +191,12 @@ export function openRowTable(getColumn: GetColumn): RowTable {
     },
 
     findRowsByCode: (code) =>
-      [codeOrder, shortCodeOrder].flatMap((order) => {
-        const { start, end } = findEqualRange(order, code);
-        return Array.from(order.rows.subarray(start, end));
-      }),
+      [codeOrder, shortCodeOrder].flatMap((order) =>
+        order.listRows(findEqualRange(order, code))
+      ),
 
-    findRowsByCodePrefix(prefix) {
-      const { start, end } = findPrefixRange(codeOrder, prefix);
-      return codeOrder.rows.subarray(start, end);
-    },
+    findRowsByCodePrefix: (prefix) =>
+      codeOrder.listRows(findPrefixRange(codeOrder, prefix)),
 
     findRowsInBox(box) {
       const south = encodeCoordinate(box.south);
@@ -214,11 +206,11 @@ export function openRowTable(getColumn: GetColumn): RowTable {
       for (; bandLat <= north; bandLat += BAND_UNITS) {
         const westKey = getPositionKey(bandLat, encodeCoordinate(box.west));
         const eastKey = getPositionKey(bandLat, encodeCoordinate(box.east));
-        for (const row of positionOrder.rows.subarray(
-          findLowerBound(positionOrder, westKey),
-          findLowerBound(positionOrder, eastKey + 1)
-        )) {
-          const lat = lats[row] ?? 0;
+        for (const row of positionOrder.listRows({
+          start: findLowerBound(positionOrder, westKey),
+          end: findLowerBound(positionOrder, eastKey + 1),
+        })) {
+          const lat = readLat(row);
           if (lat >= south && lat <= north) rows.push(row);
         }
       }

@@ -3,11 +3,12 @@ import {
   type Columns,
   encodeIntegerLists,
   encodeIntegers,
-  encodeStrings,
   type GetColumn,
 } from './columns';
 import type { SortedKeys } from './ordering';
+import { openPackedIntegers } from './packed-integers';
 import { MODE_FLAGS, type SearchEntry } from './search-entries';
+import { encodeStrings } from './string-columns';
 
 /** The inverted index (term to entries) and forward index (entry to terms). */
 export interface TermTable {
@@ -92,7 +93,7 @@ export function* encodeTermTable(
 export function openTermTable(getColumn: GetColumn): TermTable {
   // Terms are ASCII, so their byte offsets are also string offsets.
   const termText = new TextDecoder().decode(getColumn('terms'));
-  const termOffsets = getColumn('terms.offsets');
+  const readOffset = openPackedIntegers(getColumn, 'terms.offsets').readValue;
   const postingOffsets = getColumn('postings.offsets');
   const entryTerms = getColumn('entryTerms');
   const entryTermOffsets = getColumn('entryTerms.offsets');
@@ -100,7 +101,7 @@ export function openTermTable(getColumn: GetColumn): TermTable {
   let stationTerms: Map<number, string> | undefined;
 
   function readTerm(id: number): string {
-    return termText.slice(termOffsets[id], termOffsets[id + 1]);
+    return termText.slice(readOffset(id), readOffset(id + 1));
   }
 
   function readStationTerms(): Map<number, string> {

@@ -8,15 +8,21 @@ function openCache(): Promise<Cache> {
   return caches.open('rightaway:locations');
 }
 
+/** `response.arrayBuffer()` would copy the whole body in one long task. */
+async function readBytes(response: Response): Promise<Uint8Array> {
+  const blob = await response.blob();
+  return new Uint8Array(await blob.arrayBuffer());
+}
+
 export function createIndexFiles(): IndexFiles {
   return {
     async readBundledFile() {
       const response = await fetch(Asset.fromModule(bundledIndexAsset).uri);
-      return new Uint8Array(await response.arrayBuffer());
+      return readBytes(response);
     },
     async readDownload(name) {
       const response = await (await openCache()).match(`/${name}`);
-      return response && new Uint8Array(await response.arrayBuffer());
+      return response && readBytes(response);
     },
     async writeDownload(name, bytes) {
       await (await openCache()).put(`/${name}`, new Response(bytes.slice()));

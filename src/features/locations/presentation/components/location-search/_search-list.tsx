@@ -1,6 +1,12 @@
 import type { Location, Mode } from '@rightaway/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard } from 'react-native';
 
 import { listStyles, RowSeparator } from '@/core/components/list-row';
@@ -8,6 +14,9 @@ import type { strings } from '@/core/i18n/strings';
 import { LAYOUT } from '@/core/theme/theme';
 
 import { LocationRow } from '../location-row';
+
+/** Mounting the list and a screenful of rows at once would be a long task. */
+const FIRST_RENDER_ROW_COUNT = 3;
 
 type Scopes = typeof strings.locations.scopes;
 
@@ -33,11 +42,19 @@ export function SearchList({
     () => listRef.current?.scrollToTop({ animated: false }),
     [locations]
   );
+  const [isFirstRender, setIsFirstRender] = useState(true);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsFirstRender(false));
+    return () => clearTimeout(timeout);
+  }, []);
+
   return (
     <FlashList
       ref={listRef}
       testID="location-list"
-      data={locations}
+      data={
+        isFirstRender ? locations.slice(0, FIRST_RENDER_ROW_COUNT) : locations
+      }
       // With index keys, a keystroke updates each row in place.
       keyExtractor={(_, index) => String(index)}
       renderItem={({ item }) => (

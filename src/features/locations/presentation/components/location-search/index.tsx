@@ -2,7 +2,7 @@ import type { Location, Mode } from '@rightaway/contract';
 import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '@rightaway/location-index';
 import Search from 'lucide-react-native/icons/search';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { listStyles } from '@/core/components/list-row';
@@ -36,13 +36,9 @@ export function LocationSearch({
   const text = strings.locations.scopes[scope];
   const indexState = useLocationIndex();
   const [input, setInput] = useState('');
-  const [query, setQuery] = useState('');
-  // The rows render in a task after the keystroke's own. `useDeferredValue`
-  // would interrupt FlashList, which changes its layouts while it renders.
-  useEffect(() => {
-    const timeout = setTimeout(() => setQuery(input.trim()));
-    return () => clearTimeout(timeout);
-  }, [input]);
+  // Not deferred: a tap could land on a row of the previous query, and
+  // FlashList throws if React interrupts the render of a shorter list.
+  const query = input.trim();
   const selectLocation = useCallback(
     (location: Location) => {
       Keyboard.dismiss();

@@ -1,4 +1,3 @@
-import { AxiosError } from 'axios';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import * as z from 'zod';
 
@@ -45,16 +44,21 @@ test.each([
   expect(result._unsafeUnwrapErr()).toMatchObject({ messageKey, status });
 });
 
-test('requests with a 10 s timeout and without cookies', async () => {
-  const handleRequest = vi
-    .fn()
-    .mockRejectedValue(new AxiosError('timeout', AxiosError.ECONNABORTED));
-  const { result } = await sendRequest(handleRequest);
+test('sends no cookies, and aborts a request after 10 s', async () => {
+  const handleRequest = vi.fn(
+    ({ signal }) =>
+      new Promise<undefined>((resolve) =>
+        signal.addEventListener('abort', () => resolve(undefined))
+      )
+  );
+  const request = sendRequest(handleRequest);
+  await vi.advanceTimersByTimeAsync(9999);
   expect(handleRequest.mock.lastCall?.[0]).toMatchObject({
-    timeout: 10_000,
+    signal: { aborted: false },
     withCredentials: false,
   });
-  expect(result._unsafeUnwrapErr().messageKey).toBe('timeout');
+  await vi.advanceTimersByTimeAsync(1);
+  expect((await request).result._unsafeUnwrapErr().messageKey).toBe('timeout');
 });
 
 test.each([

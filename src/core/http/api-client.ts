@@ -46,17 +46,24 @@ export function createApiClient({
 }: ApiClientOptions): ApiClient {
   const client = axios.create({
     baseURL: baseUrl,
-    timeout: REQUEST_TIMEOUT_MS,
     // React Native stores and sends cookies unless this is false.
     withCredentials: false,
     adapter,
   });
 
+  /** On iOS, axios's own timeout limits only the pauses in a response. */
   function sendRequest<Data>(
-    config: AxiosRequestConfig
+    config: AxiosRequestConfig,
+    timeoutMs = REQUEST_TIMEOUT_MS
   ): ResultAsync<AxiosResponse<Data>, AppError> {
+    const controller = new AbortController();
+    const abortRequest = (): void => controller.abort();
+    const timer = setTimeout(abortRequest, timeoutMs);
+    config.signal?.addEventListener?.('abort', abortRequest);
     return ResultAsync.fromPromise(
-      client.request<Data>(config),
+      client
+        .request<Data>({ ...config, signal: controller.signal })
+        .finally(() => clearTimeout(timer)),
       mapRequestError
     );
   }
@@ -83,11 +90,13 @@ export function createApiClient({
       });
     },
     async fetchBytes(path) {
-      return sendRequest<ArrayBuffer>({
-        url: path,
-        responseType: 'arraybuffer',
-        timeout: DOWNLOAD_TIMEOUT_MS,
-      }).map(({ data }) => new Uint8Array(data));
+      return sendRequest<ArrayBuffer>(
+        {
+          url: path,
+          responseType: 'arraybuffer',
+        },
+        DOWNLOAD_TIMEOUT_MS
+      ).map(({ data }) => new Uint8Array(data));
     },
   };
 }

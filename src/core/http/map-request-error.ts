@@ -23,7 +23,7 @@ export function mapRequestError(cause: unknown): AppError {
   const { response, code } = isAxiosError(cause) ? cause : {};
   if (response === undefined) {
     return new AppError(
-      code === AxiosError.ECONNABORTED ? 'timeout' : 'offline',
+      code === AxiosError.ERR_CANCELED ? 'timeout' : 'offline',
       { cause }
     );
   }

@@ -92,3 +92,11 @@ test('keeps concurrent updates and those of another browser tab', async () => {
     'c',
   ]);
 });
+
+test('rewrites a damaged key from the value in memory', async () => {
+  const { storage, store } = createListStore();
+  await store.loadValue();
+  storage.items.set('rightaway:list', 'corrupt');
+  await store.loadValue();
+  expect(storage.getStoredValue('list')).toEqual(['stored']);
+});

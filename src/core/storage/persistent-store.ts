@@ -54,7 +54,7 @@ export function createPersistentStore<Value>({
     if (result.error.messageKey !== 'storageUnreadable')
       return err(result.error);
     reportError(result.error);
-    return ok(store.getState().value);
+    return writeValue(store.getState().value);
   }
 
   async function writeValue(value: Value): Promise<AppResult<Value>> {

@@ -31,6 +31,8 @@ interface StorageEntryOptions<Value> {
   readonly storage: KeyValueStorage;
   readonly name: string;
   readonly schema: z.ZodType<Value>;
+  /** An invalid cached value is removed without a backup. */
+  readonly isCache?: boolean;
 }
 
 async function runOperation<Value>(
@@ -52,6 +54,7 @@ export function createStorageEntry<Value>({
   storage,
   name,
   schema,
+  isCache = false,
 }: StorageEntryOptions<Value>): StorageEntry<Value> {
   const key = `rightaway:${name}`;
   const parseValue = fromThrowable((text: string) =>
@@ -70,7 +73,9 @@ export function createStorageEntry<Value>({
       const parsed = parseValue(text);
       if (parsed.isOk()) return ok(parsed.value);
       const backup = await runOperation('storageReadFailed', async () => {
-        await storage.setItem(`${key}:backup:${Date.now()}`, text);
+        if (!isCache) {
+          await storage.setItem(`${key}:backup:${Date.now()}`, text);
+        }
         await storage.removeItem(key);
       });
       return backup.andThen(() =>

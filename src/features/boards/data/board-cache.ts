@@ -54,6 +54,7 @@ export function createBoardCache({
       storage,
       name: `board:${boardKey}`,
       schema: boardSnapshotSchema,
+      isCache: true,
     });
   }
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LAYOUT, RADII, SPACING, type TextColorName } from '../theme/theme';
 import { useAppTheme } from '../theme/theme-context';
+import { useAnnouncement } from '../use-announcement';
 import { AppIcon } from './app-icon';
 import { AppText } from './app-text';
 
@@ -12,6 +13,8 @@ interface NoticeProps {
   readonly title: string;
   readonly message?: string;
   readonly color?: TextColorName;
+  /** False on a page that is mounted but not visible. */
+  readonly isAnnounced?: boolean;
 }
 
 /** An outlined banner, announced when it appears. */
@@ -20,8 +23,10 @@ export function Notice({
   title,
   message,
   color = 'text',
+  isAnnounced = true,
 }: NoticeProps): ReactNode {
   const { colors } = useAppTheme();
+  useAnnouncement(isAnnounced ? title : undefined);
   return (
     <View
       accessible

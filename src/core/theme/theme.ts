@@ -22,6 +22,8 @@ export const LAYOUT = {
   touchTargetSize: 44,
   controlHeight: 52,
   rowHeight: 65,
+  /** Bottom padding that lets the last row scroll above a toast. */
+  toastClearance: 88,
   contentMaxWidth: 640,
   dialogMaxWidth: 420,
   wideBreakpoint: 760,

@@ -1,10 +1,11 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { LAYOUT, RADII } from '../theme/theme';
 import { useAppTheme } from '../theme/theme-context';
+import { useAnnouncement } from '../use-announcement';
 import type { ToastStore } from './toast-store';
 
 const MESSAGE_DURATION_MS = 4000;
@@ -17,13 +18,7 @@ export function ToastHost({
 }): ReactNode {
   const { colors } = useAppTheme();
   const toast = useStore(store, (state) => state.toast);
-
-  // The Snackbar is a live region, which iOS does not announce.
-  useEffect(() => {
-    if (toast && process.env.EXPO_OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(toast.message);
-    }
-  }, [toast]);
+  useAnnouncement(toast?.message);
 
   if (toast === undefined) return null;
   return (

@@ -22,7 +22,6 @@ export const services = {
   nextArrivals: 'Next arrivals',
 
   airline: 'Airline',
-  flight: 'Flight',
   terminal: 'Terminal',
   codeshares: 'Also sold as',
   statusHistory: 'Status history',

@@ -15,7 +15,12 @@ export function createDepartureRepository(
         schema: boardSchema,
         shouldBypassCache: isForced,
       }),
-    fetchService: (query) =>
-      apiClient.fetchJson({ path: '/service', query, schema: serviceSchema }),
+    fetchService: (query, { isForced }) =>
+      apiClient.fetchJson({
+        path: '/service',
+        query,
+        schema: serviceSchema,
+        shouldBypassCache: isForced,
+      }),
   };
 }

@@ -5,7 +5,7 @@ const platformRecordSchema = z.object({
   latest: z.string(),
   previous: z.string().optional(),
 });
-type PlatformRecord = z.infer<typeof platformRecordSchema>;
+export type PlatformRecord = z.infer<typeof platformRecordSchema>;
 
 export const boardSnapshotSchema = boardSchema.extend({
   /** Platforms and gates by service id. Kept while the feed withholds one. */
@@ -17,6 +17,16 @@ export function getPlatformOrGate(departure: Departure): string | undefined {
   return departure.platform ?? departure.gate;
 }
 
+export function updatePlatformRecord(
+  record: PlatformRecord | undefined,
+  departure: Departure
+): PlatformRecord | undefined {
+  const platform = getPlatformOrGate(departure);
+  return platform === undefined || platform === record?.latest
+    ? record
+    : { latest: platform, previous: record?.latest };
+}
+
 /** Carries each platform change forward until its service leaves the board. */
 export function createBoardSnapshot(
   board: Board,
@@ -24,16 +34,11 @@ export function createBoardSnapshot(
 ): BoardSnapshot {
   const platformRecords: Record<string, PlatformRecord> = {};
   for (const departure of board.departures) {
-    const platform = getPlatformOrGate(departure);
-    const record = previousSnapshot?.platformRecords[departure.serviceId];
-    if (platform !== undefined && platform !== record?.latest) {
-      platformRecords[departure.serviceId] = {
-        latest: platform,
-        previous: record?.latest,
-      };
-    } else if (record) {
-      platformRecords[departure.serviceId] = record;
-    }
+    const record = updatePlatformRecord(
+      previousSnapshot?.platformRecords[departure.serviceId],
+      departure
+    );
+    if (record) platformRecords[departure.serviceId] = record;
   }
   return { ...board, platformRecords };
 }

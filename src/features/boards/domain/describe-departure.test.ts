@@ -89,3 +89,16 @@ test('a row is spoken as one sentence', () => {
     ).spokenText
   ).toBe('Route 73 to Edinburgh, in 1 minute, Live');
 });
+
+test.each(['train', 'air'] as const)(
+  'a stale %s row says so, and turns grey once its time has passed',
+  (mode) => {
+    expect(describeRow({ mode }, { isStale: true })).toMatchObject({
+      status: 'normal',
+      spokenText: expect.stringMatching(/out of date$/),
+    });
+    expect(
+      describeRow({ mode }, { isStale: true, minutesToArrival: -3 }).status
+    ).toBe('past');
+  }
+);

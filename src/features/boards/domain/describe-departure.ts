@@ -12,7 +12,7 @@ import { strings } from '@/core/i18n/strings';
 
 const text = strings.boards;
 
-/** On stale data, a bus more than this many minutes past has probably left. */
+/** On stale data, a service more than this many minutes past has probably left. */
 const MAX_OVERDUE_MINUTES = 2;
 
 export type RowStatus = 'normal' | 'delayed' | 'cancelled' | 'past';
@@ -30,7 +30,7 @@ export interface DepartureDescription {
 
 export interface DepartureContext {
   readonly isStale: boolean;
-  /** From the device's clock. Used for buses only. */
+  /** From the device's clock. */
   readonly minutesToArrival: number;
   readonly previousPlatform?: string;
 }
@@ -123,10 +123,7 @@ function describeBus(
   ];
   const isDue = minutesToArrival <= 0;
   return {
-    status:
-      isStale && minutesToArrival < -MAX_OVERDUE_MINUTES
-        ? 'past'
-        : getRowStatus(departure),
+    status: getRowStatus(departure),
     leadingText: route,
     detailText: joinDetails(details),
     trailingText: isDue ? text.due : text.minutes(minutesToArrival),
@@ -174,5 +171,12 @@ export function describeDeparture(
   departure: Departure,
   context: DepartureContext
 ): DepartureDescription {
-  return DESCRIBERS[departure.mode](departure, context);
+  const description = DESCRIBERS[departure.mode](departure, context);
+  if (!context.isStale) return description;
+  const isOverdue = context.minutesToArrival < -MAX_OVERDUE_MINUTES;
+  return {
+    ...description,
+    status: isOverdue ? 'past' : description.status,
+    spokenText: joinSpokenParts([description.spokenText, text.outOfDate]),
+  };
 }

@@ -14,7 +14,10 @@ export interface DepartureRepository {
     query: BoardQuery,
     options: { readonly isForced: boolean }
   ) => Promise<AppResult<Board>>;
-  readonly fetchService: (query: ServiceQuery) => Promise<AppResult<Service>>;
+  readonly fetchService: (
+    query: ServiceQuery,
+    options: { readonly isForced: boolean }
+  ) => Promise<AppResult<Service>>;
 }
 
 export interface BoardCache {

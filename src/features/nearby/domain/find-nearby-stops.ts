@@ -53,8 +53,11 @@ export async function findNearbyStops(
   }
 
   const serverQuery = querySource(fetchServerStops);
-  const timelyResult = await waitWithTimeout(serverQuery, SLOW_RESPONSE_MS);
-  if (timelyResult?.isOk()) return timelyResult;
+  const resultBeforeTimeout = await waitWithTimeout(
+    serverQuery,
+    SLOW_RESPONSE_MS
+  );
+  if (resultBeforeTimeout?.isOk()) return resultBeforeTimeout;
 
   const indexQuery = querySource(findIndexedStops);
   return Promise.race([

@@ -1,5 +1,4 @@
-import { formatUkTimeWithSeconds, hasUkOffset } from '@rightaway/contract';
-import { useCalendars } from 'expo-localization';
+import { formatUkTimeWithSeconds } from '@rightaway/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,14 +8,15 @@ import { strings } from '@/core/i18n/strings';
 import { SPACING } from '@/core/theme/theme';
 import { useAppTheme } from '@/core/theme/theme-context';
 import { useClockSelector } from '@/core/time/use-clock-selector';
+import { useHasUkOffset } from '@/core/time/use-has-uk-offset';
 import { useDependencies } from '@/dependencies';
 
 /** Hidden from screen readers, which would otherwise announce each tick. */
 export function BoardClock(): ReactNode {
   const { clock } = useDependencies();
-  const [{ timeZone }] = useCalendars();
+
   const time = useClockSelector(clock, formatUkTimeWithSeconds);
-  const isAbroad = timeZone !== null && !hasUkOffset(timeZone, clock.getNow());
+  const isAbroad = !useHasUkOffset(clock.getNow());
   return (
     <View aria-hidden testID="clock" style={styles.clock}>
       <ClockText time={time} />

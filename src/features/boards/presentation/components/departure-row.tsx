@@ -64,7 +64,7 @@ export const DepartureRow = memo(function DepartureRow(
   const isStacked = useTextWidth() < MIN_THREE_COLUMN_WIDTH;
   const isBus = departure.mode === 'bus';
   const minutesToArrival = useClockSelector(useDependencies().clock, (now) =>
-    isBus ? getMinutesToArrival(getEffectiveTime(departure), now) : 0
+    isBus || isStale ? getMinutesToArrival(getEffectiveTime(departure), now) : 0
   );
   const row = describeDeparture(departure, {
     isStale,

@@ -218,6 +218,48 @@ describe('the pager', () => {
     expect(setPageSpy).toHaveBeenLastCalledWith(expect.anything(), 1);
   });
 
+  test('follows a swipe before it settles, and takes the touch from the row', async () => {
+    await renderBoards([STATION, AIRPORT]);
+    const pager = screen.getByTestId('pager');
+    const [{ props: page }] = pager.queryAll(
+      ({ type, props }) =>
+        type === 'View' && props.onMoveShouldSetResponderCapture
+    );
+    page.onTouchStart({ nativeEvent: { pageX: 200, pageY: 300 } });
+    expect(
+      page.onMoveShouldSetResponderCapture({
+        nativeEvent: { pageX: 185, pageY: 340 },
+      })
+    ).toBe(false);
+    expect(
+      page.onMoveShouldSetResponderCapture({
+        nativeEvent: { pageX: 160, pageY: 305 },
+      })
+    ).toBe(true);
+
+    await act(async () => {
+      pager.props.onPageScrollStateChanged({
+        nativeEvent: { pageScrollState: 'dragging' },
+      });
+      pager.props.onPageScroll({ nativeEvent: { position: 0, offset: 0.6 } });
+    });
+    expect(screen.getByRole('heading')).toHaveTextContent(AIRPORT.name);
+  });
+
+  test('does not present an old empty board as current', async () => {
+    const snapshot = {
+      ...createBoard([]),
+      fetchedAt: '2027-01-07T02:00:00Z',
+      platformRecords: {},
+    };
+    await renderBoards([STATION], {
+      handleRequest: () => undefined,
+      storedValues: { 'board:train-KGX': snapshot },
+    });
+    expect(screen.getByText('Couldn’t load departures')).toBeOnTheScreen();
+    expect(screen.queryByText(/No departures/)).toBeNull();
+  });
+
   test('re-renders only the clock on a tick', async () => {
     await renderBoards([STATION, BUS_STOP], {
       handleRequest: () => ({ data: createBoard([BUS]) }),
@@ -286,7 +328,7 @@ describe('a board', () => {
     expect(screen.queryByText('Edinburgh')).toBeNull();
   });
 
-  test('marks changed platforms, with one tap for the visible board only', async () => {
+  test('marks changed platforms, with one haptic event for the visible board only', async () => {
     let platform = '2';
     await renderBoards([STATION, createLocation('train', 'EUS')], {
       handleRequest: () => ({

@@ -12,24 +12,24 @@ import {
   type SavedRouteList,
 } from '../../domain/saved-route';
 
-type Update = Promise<AppResult<SavedRouteList>>;
+type UpdateResult = Promise<AppResult<SavedRouteList>>;
 
 /** Each action shows its own refusal or storage failure to the user. */
 export interface SavedRoutesStore extends PersistentStore<SavedRouteList> {
   /** Appends a route whose `endpoints` have passed `validateJourneyForm`. */
-  readonly saveRoute: (endpoints: Endpoints) => Update;
-  readonly deleteRoute: (routeId: string) => Update;
+  readonly saveRoute: (endpoints: Endpoints) => UpdateResult;
+  readonly deleteRoute: (routeId: string) => UpdateResult;
   /** Undoes {@link deleteRoute}, given the route's former index. */
-  readonly restoreRoute: (route: SavedRoute, index: number) => Update;
+  readonly restoreRoute: (route: SavedRoute, index: number) => UpdateResult;
   /** A blank label removes it. */
-  readonly setRouteLabel: (routeId: string, label: string) => Update;
+  readonly setRouteLabel: (routeId: string, label: string) => UpdateResult;
 }
 
 export function createSavedRoutesStore(
   store: PersistentStore<SavedRouteList>,
   clock: Clock
 ): SavedRoutesStore {
-  const insertRoute = (route: SavedRoute, index?: number): Update =>
+  const insertRoute = (route: SavedRoute, index?: number): UpdateResult =>
     store.updateValue((routes) => insertSavedRoute(routes, { route, index }));
 
   return {

@@ -30,7 +30,7 @@ export type FeatureKind =
   | 'stop'
   | 'station';
 
-function toLngLat({ lon, lat }: Coordinates): number[] {
+function convertToLngLat({ lon, lat }: Coordinates): number[] {
   return [lon, lat];
 }
 
@@ -43,15 +43,15 @@ function createFeature(
 }
 
 function createPoint(point: Coordinates): Geometry {
-  return { type: 'Point', coordinates: toLngLat(point) };
+  return { type: 'Point', coordinates: convertToLngLat(point) };
 }
 
 function createLine(points: readonly Coordinates[]): Geometry {
-  return { type: 'LineString', coordinates: points.map(toLngLat) };
+  return { type: 'LineString', coordinates: points.map(convertToLngLat) };
 }
 
 function createPolygon(points: readonly Coordinates[]): Geometry {
-  return { type: 'Polygon', coordinates: [points.map(toLngLat)] };
+  return { type: 'Polygon', coordinates: [points.map(convertToLngLat)] };
 }
 
 function getCirclePoint(

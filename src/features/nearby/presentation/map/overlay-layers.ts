@@ -17,7 +17,7 @@ const POSITION_COLORS: Readonly<Record<ThemeName, string>> = {
 };
 /** Below this zoom, stop names would hide the street names. */
 const STOP_NAME_MIN_ZOOM = 15.5;
-const BESIDE_MARKER: SymbolLayerSpecification['layout'] = {
+const VARIABLE_ANCHOR_LAYOUT: SymbolLayerSpecification['layout'] = {
   'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
 };
 
@@ -94,7 +94,7 @@ export function createOverlayLayers(
         property: 'name',
         size: 12,
         color: colors.text,
-        layout: { ...BESIDE_MARKER, 'text-radial-offset': 1.8 },
+        layout: { ...VARIABLE_ANCHOR_LAYOUT, 'text-radial-offset': 1.8 },
       }),
     },
     {
@@ -104,7 +104,7 @@ export function createOverlayLayers(
         size: 13,
         color: colors.text,
         layout: {
-          ...BESIDE_MARKER,
+          ...VARIABLE_ANCHOR_LAYOUT,
           'text-radial-offset': 1.4,
         },
       }),

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@rightaway/contract';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LocationIndexStore } from '@/features/locations/presentation/stores/location-index-store';
@@ -20,7 +21,7 @@ export type NearbyState =
 export interface NearbyStore extends StoreApi<NearbyState> {
   /** Asks for permission if needed, reads the position and finds its stops. */
   readonly loadStops: () => Promise<void>;
-  /** Like `loadStops`, but does not repeat a permission prompt. */
+  /** Like `loadStops`, but keeps a recent result and repeats no permission prompt. */
   readonly recheckAccess: () => Promise<void>;
   /** Discards the load in progress, so that its position is not sent. */
   readonly cancelLoad: () => void;
@@ -39,6 +40,7 @@ export function createNearbyStore({
 }: NearbyStoreOptions): NearbyStore {
   const store = createStore<NearbyState>(() => ({ status: 'loading' }));
   let latestLoadId = 0;
+  let loadedAtMs = 0;
 
   const findIndexedStops: StopSource = async (query) =>
     (await locationIndexStore.loadIndex()).map((index) =>
@@ -53,6 +55,10 @@ export function createNearbyStore({
     const access = await positionSource.checkAccess({ shouldPrompt });
     if (loadId !== latestLoadId) return;
     if (access.isErr()) return setFailure(access.error);
+    const hasRecentResult =
+      store.getState().status === 'loaded' &&
+      Date.now() - loadedAtMs < MINUTE_MS;
+    if (hasRecentResult && !shouldPrompt) return;
     store.setState(
       (state) => ({
         status: 'loading',
@@ -71,6 +77,7 @@ export function createNearbyStore({
     });
     if (loadId !== latestLoadId) return;
     if (result.isErr()) return setFailure('stopsUnavailable');
+    loadedAtMs = Date.now();
     store.setState({ status: 'loaded', result: result.value }, true);
   }
 

@@ -19,25 +19,28 @@ import {
 } from '../../domain/saved-stop';
 import type { CurrentPageStore } from './current-page-store';
 
-type Update = Promise<AppResult<SavedStopList>>;
+type UpdateResult = Promise<AppResult<SavedStopList>>;
 
 /** Each action shows its own refusal or storage failure to the user. */
 export interface SavedStopsStore extends PersistentStore<SavedStopList> {
   /** True for every board until the stops have been read, so that none is evicted. */
   readonly isSavedBoard: (boardKey: string) => boolean;
   /** Appends a stop and makes it the current page. */
-  readonly saveLocation: (location: Location, filter?: BoardFilter) => Update;
+  readonly saveLocation: (
+    location: Location,
+    filter?: BoardFilter
+  ) => UpdateResult;
   /** Deleting the current page selects the previous one. */
-  readonly deleteStop: (stop: SavedStop) => Update;
+  readonly deleteStop: (stop: SavedStop) => UpdateResult;
   /** Undoes {@link deleteStop}: the stop returns to its former position. */
-  readonly restoreStop: (stop: SavedStop) => Update;
-  readonly moveStop: (stopId: string, toIndex: number) => Update;
+  readonly restoreStop: (stop: SavedStop) => UpdateResult;
+  readonly moveStop: (stopId: string, toIndex: number) => UpdateResult;
   /** A blank label restores the location's name. */
-  readonly renameStop: (stopId: string, label: string) => Update;
+  readonly renameStop: (stopId: string, label: string) => UpdateResult;
   readonly setStopFilter: (
     stopId: string,
     filter: BoardFilter | undefined
-  ) => Update;
+  ) => UpdateResult;
 }
 
 interface SavedStopsStoreOptions {
@@ -51,10 +54,10 @@ export function createSavedStopsStore({
   currentPageStore,
   clock,
 }: SavedStopsStoreOptions): SavedStopsStore {
-  const insertStop = (stop: SavedStop): Update =>
+  const insertStop = (stop: SavedStop): UpdateResult =>
     store.updateValue((stops) => insertSavedStop(stops, stop));
 
-  const patchStop = (stopId: string, patch: Partial<SavedStop>): Update =>
+  const patchStop = (stopId: string, patch: Partial<SavedStop>): UpdateResult =>
     store.updateValue((stops) =>
       ok(
         stops.map((stop) => (stop.id === stopId ? { ...stop, ...patch } : stop))

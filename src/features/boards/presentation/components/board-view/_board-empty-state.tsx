@@ -12,13 +12,14 @@ import { strings } from '@/core/i18n/strings';
 import type { PolledState } from '@/core/polling/polled-store';
 
 import type { BoardSnapshot } from '../../../domain/board-snapshot';
+import { useIsStale } from '../../stores/use-freshness';
 import type { BoardFilterProps } from './_board-filter';
 
 const text = strings.boards;
 
 interface BoardEmptyStateProps extends BoardFilterProps {
   readonly state: PolledState<BoardSnapshot>;
-  readonly isWithdrawn: boolean;
+
   readonly isSearching: boolean;
   readonly onRetry: () => void;
 }
@@ -26,16 +27,18 @@ interface BoardEmptyStateProps extends BoardFilterProps {
 /** Says why the board has no rows. */
 export function BoardEmptyState({
   state,
-  isWithdrawn,
   isSearching,
   filter,
   onFilterChange,
   onRetry,
 }: BoardEmptyStateProps): ReactNode {
   const { value: snapshot, error } = state;
-  if (!snapshot) {
+  const isOutdated =
+    useIsStale(snapshot?.fetchedAt ?? '') || error !== undefined;
+  // An outdated empty board says nothing about the next two hours.
+  if (!snapshot || (isOutdated && snapshot.departures.length === 0)) {
     if (!error) return <LoadingRows />;
-    return isWithdrawn ? (
+    return error.messageKey === 'unknownLocation' ? (
       <Message
         icon={MapPinOff}
         title={text.withdrawnTitle}

@@ -14,6 +14,7 @@ import { listStyles, RowSeparator } from '@/core/components/list-row';
 import { PullToRefresh } from '@/core/components/refresh-control/refresh-control';
 import type { RefreshProps } from '@/core/components/refresh-control/refresh-control.types';
 import { strings } from '@/core/i18n/strings';
+import { LAYOUT } from '@/core/theme/theme';
 import { useDependencies } from '@/dependencies';
 
 import type { BoardFilter } from '../../../domain/board-filter';
@@ -73,12 +74,11 @@ export function BoardList({
   const openService = useCallback(
     (departure: Departure) => {
       const { mode, serviceId } = departure;
-      const previousPlatform = platformRecords?.[serviceId]?.previous;
-      serviceStores.setOpenedSummary({
+      serviceStores.getStore({ mode, serviceId }).setRowSummary({
         location,
         departure,
         fetchedAt,
-        previousPlatform,
+        platformRecord: platformRecords?.[serviceId],
       });
       router.navigate({
         pathname: '/services/[mode]/[serviceId]',
@@ -108,6 +108,7 @@ export function BoardList({
       data={departures}
       keyExtractor={getRowKey}
       renderItem={renderRow}
+      drawDistance={2 * LAYOUT.rowHeight}
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={
         <>

@@ -4,28 +4,53 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/core/components/notice';
 import { strings } from '@/core/i18n/strings';
 import type { PolledState } from '@/core/polling/polled-store';
+import { useIsLocationWithdrawn } from '@/features/locations/presentation/hooks/use-is-location-withdrawn';
 
 import type { BoardSnapshot } from '../../../domain/board-snapshot';
 import { OfflineNotice } from '../freshness';
 
 interface BoardNoticeProps {
+  readonly locationId: string;
   readonly state: PolledState<BoardSnapshot>;
-  readonly isWithdrawn: boolean;
+  readonly isVisible: boolean;
 }
 
-/** Says why the cached rows are not being updated. */
+/** Says why the board is not being updated. */
 export function BoardNotice({
-  state,
-  isWithdrawn,
+  locationId,
+  state: { value, error },
+  isVisible,
 }: BoardNoticeProps): ReactNode {
-  if (state.status !== 'failed' || !state.value) return null;
-  return isWithdrawn ? (
-    <Notice
-      icon={MapPinOff}
-      title={strings.boards.withdrawnTitle}
-      message={strings.boards.withdrawnMessage}
-    />
-  ) : (
-    <OfflineNotice fetchedAt={state.value.fetchedAt} error={state.error} />
+  const isMissingFromIndex = useIsLocationWithdrawn(locationId);
+  if (!error) return null;
+  const withdrawnProps = {
+    icon: MapPinOff,
+    message: strings.boards.withdrawnMessage,
+    isAnnounced: isVisible,
+  };
+  if (error.messageKey === 'unknownLocation') {
+    return (
+      value && (
+        <Notice {...withdrawnProps} title={strings.boards.withdrawnTitle} />
+      )
+    );
+  }
+  // Only the server is certain: its locations can be newer than the index.
+  return (
+    <>
+      {value && (
+        <OfflineNotice
+          fetchedAt={value.fetchedAt}
+          error={error}
+          isAnnounced={isVisible}
+        />
+      )}
+      {isMissingFromIndex && (
+        <Notice
+          {...withdrawnProps}
+          title={strings.boards.possiblyWithdrawnTitle}
+        />
+      )}
+    </>
   );
 }

@@ -6,7 +6,6 @@ import { usePolledState } from '@/core/polling/use-polled-state';
 import { LAYOUT, SPACING } from '@/core/theme/theme';
 import { useTextScale } from '@/core/theme/theme-context';
 import { useDependencies } from '@/dependencies';
-import { useIsLocationWithdrawn } from '@/features/locations/presentation/hooks/use-is-location-withdrawn';
 
 import {
   applyBoardFilter,
@@ -58,12 +57,6 @@ export function BoardView({
   const state = usePolledState(store);
   usePlatformChangeAlert(store, { filter, isVisible });
 
-  // The server decides while it answers: its locations can be newer than the index.
-  const isMissingFromIndex = useIsLocationWithdrawn(locationId);
-  const isWithdrawn =
-    state.status === 'failed' &&
-    (state.error.messageKey === 'unknownLocation' || isMissingFromIndex);
-
   const [flightQuery, setFlightQuery] = useState<string>();
   const searchText = flightQuery?.trim() ?? '';
   const allDepartures = state.value?.departures;
@@ -108,7 +101,11 @@ export function BoardView({
       {!searchText && (
         <BoardFilterChip filter={filter} onFilterChange={onFilterChange} />
       )}
-      <BoardNotice state={state} isWithdrawn={isWithdrawn} />
+      <BoardNotice
+        locationId={locationId}
+        state={state}
+        isVisible={isVisible}
+      />
     </View>
   );
 
@@ -125,7 +122,7 @@ export function BoardView({
         emptyState={
           <BoardEmptyState
             state={state}
-            isWithdrawn={isWithdrawn}
+
             isSearching={searchText !== ''}
             filter={filter}
             onFilterChange={onFilterChange}

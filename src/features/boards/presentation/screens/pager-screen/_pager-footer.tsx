@@ -14,7 +14,10 @@ import { BoardClock, BoardFooter } from '../../components/board-footer';
 
 const DOT_SIZE = 7;
 const CURRENT_DOT_WIDTH = 22;
-const PAGE_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const PAGE_ACTIONS = [
+  { name: 'increment', label: strings.boards.nextPage },
+  { name: 'decrement', label: strings.boards.previousPage },
+];
 
 interface PagerFooterProps {
   readonly pageNames: readonly string[];

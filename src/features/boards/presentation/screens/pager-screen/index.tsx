@@ -7,7 +7,7 @@ import { MessageView } from '@/core/components/message-view';
 import { ScreenContainer } from '@/core/components/screen';
 import { Wordmark } from '@/core/components/wordmark';
 import { strings } from '@/core/i18n/strings';
-import { useDependencies } from '@/dependencies';
+import { SavedStopsFailure } from '@/features/saved-stops/presentation/components/saved-stops-failure';
 import { useSavedStops } from '@/features/saved-stops/presentation/stores/use-saved-stops';
 
 import { PagerBoards } from './_pager-boards';
@@ -16,21 +16,10 @@ import { PagerMenu } from './_pager-menu';
 const text = strings.boards;
 
 function PagerContent(): ReactNode {
-  const { savedStopsStore } = useDependencies();
   const { status, value: stops } = useSavedStops();
   if (stops.length > 0) return <PagerBoards stops={stops} />;
   return status === 'failed' ? (
-    <MessageView
-      header={<Wordmark />}
-      title={text.savedStopsFailedTitle}
-      message={text.savedStopsFailedMessage}
-      actions={[
-        {
-          label: strings.common.retry,
-          onPress: () => void savedStopsStore.loadValue(),
-        },
-      ]}
-    />
+    <SavedStopsFailure header={<Wordmark />} />
   ) : (
     <MessageView
       header={<Wordmark />}

@@ -24,24 +24,25 @@ const text = strings.services;
 interface CallingPointListProps {
   readonly label: string;
   readonly points: readonly CallingPoint[];
+  readonly isStale: boolean;
   readonly boardingIndex?: number;
   readonly positionIndex?: number;
   readonly positionText?: string;
 }
 
-function getCallStatus({
-  isCancelled,
-  passed,
-  isDelayed,
-}: CallingPoint): RowStatus {
+function getCallStatus(
+  { isCancelled, passed, isDelayed }: CallingPoint,
+  isStale: boolean
+): RowStatus {
   if (isCancelled) return 'cancelled';
-  if (passed) return 'past';
+  if (passed || isStale) return 'past';
   return isDelayed ? 'delayed' : 'normal';
 }
 
 function CallingPointList({
   label,
   points,
+  isStale,
   boardingIndex = -1,
   positionIndex,
   positionText,
@@ -59,7 +60,7 @@ function CallingPointList({
             spokenSuffix={
               index === boardingIndex ? text.boardingStation : undefined
             }
-            status={getCallStatus(point)}
+            status={getCallStatus(point, isStale)}
             isHighlighted={index === boardingIndex}
             isFirst={index === 0}
             isLast={index === points.length - 1}
@@ -84,7 +85,8 @@ export function ServiceCallingPoints({
   service,
   isUpdating,
 }: ServiceCallingPointsProps): ReactNode {
-  const isPositionCurrent = !useIsStale(service.fetchedAt) && isUpdating;
+  const isStale = useIsStale(service.fetchedAt);
+  const isPositionCurrent = !isStale && isUpdating;
   if (service.callingPoints.length === 0)
     return <Notice icon={Info} title={text.noCallingPoints} />;
   const dividingStation = service.portions[0]?.callingPoints[0];
@@ -100,6 +102,7 @@ export function ServiceCallingPoints({
       <CallingPointList
         label={text.callingPoints}
         points={service.callingPoints}
+        isStale={isStale}
         boardingIndex={service.boardingIndex}
         positionIndex={service.trainPosition?.callingPointIndex}
         positionText={
@@ -111,7 +114,11 @@ export function ServiceCallingPoints({
         return (
           <Fragment key={index}>
             <SectionHeading title={title} />
-            <CallingPointList label={title} points={callingPoints} />
+            <CallingPointList
+              label={title}
+              points={callingPoints}
+              isStale={isStale}
+            />
           </Fragment>
         );
       })}

@@ -22,7 +22,7 @@ export function ServiceFlight({
 }): ReactNode {
   const { colors } = useAppTheme();
   const { departure, statusHistory } = service;
-  const facts = [
+  const fields = [
     {
       label: text.airline,
       value: service.airline ?? strings.boards.unknownValue,
@@ -38,9 +38,9 @@ export function ServiceFlight({
   ].filter(({ value }) => value);
   return (
     <>
-      <View style={[styles.facts, { backgroundColor: colors.surface }]}>
-        {facts.map(({ label, value }) => (
-          <View key={label} accessible style={styles.fact}>
+      <View style={[styles.fields, { backgroundColor: colors.surface }]}>
+        {fields.map(({ label, value }) => (
+          <View key={label} accessible style={styles.field}>
             <AppText color="secondaryText">{label}</AppText>
             <AppText variant="headline">{value}</AppText>
           </View>
@@ -78,8 +78,8 @@ export function ServiceFlight({
 }
 
 const styles = StyleSheet.create({
-  facts: { gap: SPACING.m, padding: SPACING.m, borderRadius: RADII.m },
-  fact: {
+  fields: { gap: SPACING.m, padding: SPACING.m, borderRadius: RADII.m },
+  field: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

@@ -33,7 +33,8 @@ function ServiceStatus({
   readonly summary: ServiceSummary;
 }): ReactNode {
   const { colors } = useAppTheme();
-  const { departure, previousPlatform } = summary;
+  const { departure } = summary;
+  const previousPlatform = summary.platformRecord?.previous;
   const isStale = useIsStale(summary.fetchedAt);
   const status = getRowStatus(departure);
   const { fill, primary } =

@@ -1,10 +1,6 @@
-import {
-  getEpochMs,
-  type ServiceQuery,
-  serviceQuerySchema,
-} from '@rightaway/contract';
+import { type ServiceQuery, serviceQuerySchema } from '@rightaway/contract';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { LoadingRows } from '@/core/components/loading-rows';
@@ -16,29 +12,12 @@ import { usePolledState } from '@/core/polling/use-polled-state';
 import { SPACING } from '@/core/theme/theme';
 import { useDependencies } from '@/dependencies';
 
-import { getPlatformOrGate } from '../../../domain/board-snapshot';
 import type { ServiceSummary } from '../../stores/service-stores';
 import { ServiceArrivals } from './_service-arrivals';
 import { ServiceCallingPoints } from './_service-calling-points';
 import { ServiceError } from './_service-error';
 import { ServiceFlight } from './_service-flight';
 import { ServiceHeading } from './_service-heading';
-
-/** Returns the newer of the tapped row and the fetched service. */
-function selectSummary(
-  row: ServiceSummary | undefined,
-  service: ServiceSummary | undefined
-): ServiceSummary | undefined {
-  if (!row || !service) return row ?? service;
-  if (getEpochMs(row.fetchedAt) > getEpochMs(service.fetchedAt)) return row;
-  const rowPlatform = getPlatformOrGate(row.departure);
-  const hasPlatformChanged =
-    (getPlatformOrGate(service.departure) ?? rowPlatform) !== rowPlatform;
-  return {
-    ...service,
-    previousPlatform: hasPlatformChanged ? rowPlatform : row.previousPlatform,
-  };
-}
 
 function formatTitle({ departure, location }: ServiceSummary): string {
   const name =
@@ -52,9 +31,8 @@ function ServiceContent({ serviceId, mode }: ServiceQuery): ReactNode {
     () => serviceStores.getStore({ serviceId, mode }),
     [serviceStores, serviceId, mode]
   );
-  const [row] = useState(() => serviceStores.findOpenedSummary(serviceId));
   const { status, value: service, error, isRefreshing } = usePolledState(store);
-  const summary = selectSummary(row, service);
+  const summary = store.getSummary();
   const refreshService = (): void => void store.forceRefresh();
 
   if (

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Star from 'lucide-react-native/icons/star';
 import { type ReactNode, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ButtonRow } from '@/core/components/button';
 import { ChipGroup } from '@/core/components/chip';
@@ -29,13 +29,6 @@ export function PlannerForm(): ReactNode {
   const [form, setForm] = useState<JourneyForm>({ timeType: 'depart' });
   const [problem, setProblem] = useState<JourneyFormProblem>();
 
-  function reportProblem(nextProblem: JourneyFormProblem): void {
-    setProblem(nextProblem);
-    AccessibilityInfo.announceForAccessibility(
-      strings.journeys.problems[nextProblem]
-    );
-  }
-
   /** An unsupported station is reported at once; other problems wait for a submit. */
   function updateForm(fields: Partial<JourneyForm>): void {
     const nextForm = { ...form, ...fields };
@@ -43,14 +36,14 @@ export function PlannerForm(): ReactNode {
     const result = validateJourneyForm(nextForm, clock.getNow());
     if (result.isErr() && result.error === problem) return;
     if (result.isErr() && result.error === 'northern_ireland') {
-      reportProblem(result.error);
+      setProblem(result.error);
     } else {
       setProblem(undefined);
     }
   }
 
   function planJourney(): void {
-    validateJourneyForm(form, clock.getNow()).match(openResults, reportProblem);
+    validateJourneyForm(form, clock.getNow()).match(openResults, setProblem);
   }
 
   async function saveRoute(): Promise<void> {
@@ -58,7 +51,7 @@ export function PlannerForm(): ReactNode {
       { ...form, time: undefined },
       clock.getNow()
     );
-    if (route.isErr()) return reportProblem(route.error);
+    if (route.isErr()) return setProblem(route.error);
     const result = await savedRoutesStore.saveRoute(route.value);
     if (result.isOk()) toastStore.showToast(strings.journeys.routeSaved);
   }

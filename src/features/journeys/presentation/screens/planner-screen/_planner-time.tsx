@@ -2,7 +2,6 @@ import {
   formatUkDate,
   formatUkIsoDate,
   formatUkTime,
-  getUkOffsetMinutes,
   listUkInstants,
 } from '@rightaway/contract';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -15,6 +14,7 @@ import { ChipGroup } from '@/core/components/chip';
 import { ListRow } from '@/core/components/list-row';
 import { joinDetails, joinSpokenParts } from '@/core/i18n/join-text';
 import { strings } from '@/core/i18n/strings';
+import { useHasUkOffset } from '@/core/time/use-has-uk-offset';
 
 import { formatDay } from '../../../domain/describe-journey';
 import {
@@ -75,8 +75,7 @@ export function PlannerTime({
   const now = useCurrentMinute();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const displayedTime = time ?? now;
-  const hasUkOffset =
-    -displayedTime.getTimezoneOffset() === getUkOffsetMinutes(displayedTime);
+  const hasUkOffset = useHasUkOffset(displayedTime);
   const valueText = time ? formatUkTime(time) : strings.journeys.now;
   const details = [
     time ? formatDay(time, now) : `${formatUkDate(now)}, ${formatUkTime(now)}`,

@@ -45,7 +45,6 @@ const styles = StyleSheet.create({
   content: {
     gap: SPACING.m,
     padding: SPACING.s,
-    // The last route can scroll clear of a toast.
-    paddingBottom: LAYOUT.rowHeight + SPACING.xl,
+    paddingBottom: LAYOUT.toastClearance,
   },
 });

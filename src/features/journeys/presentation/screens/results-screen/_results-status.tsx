@@ -9,6 +9,7 @@ import { LoadingRows } from '@/core/components/loading-rows';
 import { Message } from '@/core/components/message-view';
 import { type ErrorMessageKey, getErrorText } from '@/core/errors/app-error';
 import { strings } from '@/core/i18n/strings';
+import { useAnnouncement } from '@/core/use-announcement';
 
 import type { JourneySearchState } from '../../stores/journey-search-store';
 
@@ -28,7 +29,14 @@ const PLAN_FOR_NOW_BUTTON: ButtonProps = {
   onPress: () => router.setParams({ time: undefined, timeType: 'depart' }),
 };
 
-function renderFailure(message: string, action: ButtonProps): ReactNode {
+function ResultsFailure({
+  message,
+  action,
+}: {
+  readonly message: string;
+  readonly action: ButtonProps;
+}): ReactNode {
+  useAnnouncement(message);
   return (
     <View role="alert" aria-live="polite">
       <Message
@@ -64,20 +72,29 @@ export function ResultsStatus({
         />
       );
     case 'invalid':
-      return renderFailure(
-        strings.journeys.problems[state.problem],
-        state.problem === 'earlier_day'
-          ? PLAN_FOR_NOW_BUTTON
-          : CHANGE_JOURNEY_BUTTON
+      return (
+        <ResultsFailure
+          message={strings.journeys.problems[state.problem]}
+          action={
+            state.problem === 'earlier_day'
+              ? PLAN_FOR_NOW_BUTTON
+              : CHANGE_JOURNEY_BUTTON
+          }
+        />
       );
     case 'failed': {
       const permanentText = PERMANENT_ERROR_TEXTS[state.error.messageKey];
-      return permanentText === undefined
-        ? renderFailure(getErrorText(state.error), {
-            label: strings.common.retry,
-            onPress: onRetry,
-          })
-        : renderFailure(permanentText, CHANGE_JOURNEY_BUTTON);
+      return permanentText === undefined ? (
+        <ResultsFailure
+          message={getErrorText(state.error)}
+          action={{ label: strings.common.retry, onPress: onRetry }}
+        />
+      ) : (
+        <ResultsFailure
+          message={permanentText}
+          action={CHANGE_JOURNEY_BUTTON}
+        />
+      );
     }
   }
 }

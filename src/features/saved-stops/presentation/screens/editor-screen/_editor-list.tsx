@@ -77,7 +77,7 @@ export function EditorList({ stops, ...rowProps }: EditorListProps): ReactNode {
         activationAnimationDuration={DURATIONS_MS.press}
         dropAnimationDuration={DURATIONS_MS.transition}
         onDragStart={playHapticTap}
-        onDragEnd={(drop) => void storeOrder(drop)}
+        onDragEnd={(event) => void storeOrder(event)}
       />
     </Animated.ScrollView>
   );
@@ -86,8 +86,7 @@ export function EditorList({ stops, ...rowProps }: EditorListProps): ReactNode {
 const styles = StyleSheet.create({
   content: {
     paddingHorizontal: SPACING.s,
-    // The last row can scroll clear of a toast.
-    paddingBottom: LAYOUT.rowHeight + SPACING.xl,
+    paddingBottom: LAYOUT.toastClearance,
   },
   summary: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.m },
 });

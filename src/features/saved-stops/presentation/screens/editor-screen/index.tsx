@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Star from 'lucide-react-native/icons/star';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 
 import { MessageView } from '@/core/components/message-view';
@@ -12,6 +11,7 @@ import { strings } from '@/core/i18n/strings';
 import { useDependencies } from '@/dependencies';
 
 import type { SavedStop } from '../../../domain/saved-stop';
+import { SavedStopsFailure } from '../../components/saved-stops-failure';
 import { useSavedStops } from '../../stores/use-saved-stops';
 import { EditorList } from './_editor-list';
 
@@ -34,17 +34,7 @@ export function EditorScreen(): ReactNode {
       }
     >
       {state.status === 'failed' ? (
-        <MessageView
-          icon={TriangleAlert}
-          title={strings.boards.savedStopsFailedTitle}
-          message={strings.boards.savedStopsFailedMessage}
-          actions={[
-            {
-              label: strings.common.retry,
-              onPress: () => void savedStopsStore.loadValue(),
-            },
-          ]}
-        />
+        <SavedStopsFailure />
       ) : state.value.length === 0 ? (
         <MessageView
           icon={Star}

@@ -116,7 +116,7 @@ it.each(TIMETABLED_LOCATION_IDS)(
   }
 );
 
-it('predicts delayed TfL buses later, and leaves out cancelled ones', async () => {
+it('predicts delayed TfL buses later, and omits cancelled ones', async () => {
   const normalRows = await fetchRows(TFL_STOP_ID);
   await host.setScenario('delayed');
   const delayedRow = (await fetchRows(TFL_STOP_ID)).find(

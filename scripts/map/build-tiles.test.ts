@@ -47,7 +47,7 @@ test('a fresh clone gets an empty archive, and a built archive is kept', async (
   expect(await hasStreetTiles(directory)).toBe(true);
 });
 
-test('coverage joins adjacent cells and leaves out cells without roads', () => {
+test('coverage joins adjacent cells and omits cells without roads', () => {
   expect(
     createCoverage(
       'MinX,MinY,MaxX,MaxY\n-1,2575,0,2575\n1,2575,1,2576\n5,2575,5,2575\n'

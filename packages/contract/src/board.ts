@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { locationIdSchema, modeSchema } from './location';
+import { CRS_CODE_PATTERN, locationIdSchema, modeSchema } from './location';
 import { clockTimeSchema, instantSchema } from './scalars';
 
 /** The location id plus a stable row key. Opaque to the app. */
@@ -61,10 +61,7 @@ export const boardQuerySchema = z.object({
   locationId: locationIdSchema,
   mode: modeSchema,
   /** CRS code: keeps the trains that call there later. */
-  callingPointCode: z
-    .string()
-    .regex(/^[A-Z]{3}$/)
-    .optional(),
+  callingPointCode: z.string().regex(CRS_CODE_PATTERN).optional(),
 });
 export type BoardQuery = Readonly<z.infer<typeof boardQuerySchema>>;
 

@@ -7,6 +7,9 @@ export const EXPECTED_ON_TIME = 'On time';
 export const EXPECTED_DELAYED = 'Delayed';
 export const EXPECTED_CANCELLED = 'Cancelled';
 
+/** Data older than this is stale. */
+export const STALE_AGE_MS = 2 * MINUTE_MS;
+
 export interface TimingInput {
   readonly scheduledAt: Date;
   /** Absent when the feed has no estimate. */

@@ -2,6 +2,8 @@ import * as z from 'zod';
 
 export const MAX_NEARBY_RADIUS_METRES = 2000;
 
+export const CRS_CODE_PATTERN = /^[A-Z]{3}$/;
+
 export const modeSchema = z.enum(['train', 'bus', 'air']);
 export type Mode = z.infer<typeof modeSchema>;
 

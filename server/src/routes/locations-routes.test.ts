@@ -125,7 +125,7 @@ test('builds each body once per version', async ({
   }
 });
 
-test('answers a request whose build a new version overtakes', async ({
+test('answers a request whose build a new version supersedes', async ({
   database,
   createInstance,
 }) => {

@@ -110,6 +110,12 @@ describe('times and statuses', () => {
     }
   );
 
+  it('prefers the duplicate row whose status is known', async () => {
+    expect(
+      await fetchRows({ status: 'Unknown' }, { status: 'Canceled' })
+    ).toMatchObject([{ status: 'cancelled' }]);
+  });
+
   it('has no estimate and no delay without revisedTime', async () => {
     const [row] = await fetchRows({});
     expect(row).toMatchObject({
@@ -141,7 +147,7 @@ describe('times and statuses', () => {
     }
   );
 
-  it('keeps overdue flights that have not left, and omits those long gone', async () => {
+  it('keeps overdue flights that have not left, and omits those past their retention period', async () => {
     const rows = await fetchRows(
       { number: 'BA 1', scheduled: '2026-06-30 04:10Z', status: 'Delayed' },
       { number: 'BA 2', scheduled: '2026-06-30 05:00Z', status: 'Unknown' },

@@ -60,15 +60,20 @@ export function mapRows(
       : name;
   }
 
-  return rows.map((row) => {
-    if (row === 'malformed') return row;
-    if (isCodeshare(row) || !isPassengerFlight(row)) return 'omitted';
-    const departure = mapFlight(row, location.id);
-    if (hasFlightExpired(departure, now)) return 'omitted';
-    return {
-      ...departure,
-      destination: getUniqueDestination(row),
-      codeshareFlightNumbers: listCodeshareNumbers(row),
-    };
-  });
+  // Of duplicate rows the first is kept, so a known status must come first.
+  const isUnknown = (row: FeedFlight | 'malformed'): boolean =>
+    row !== 'malformed' && row.status === 'Unknown';
+  return rows
+    .toSorted((first, second) => +isUnknown(first) - +isUnknown(second))
+    .map((row) => {
+      if (row === 'malformed') return row;
+      if (isCodeshare(row) || !isPassengerFlight(row)) return 'omitted';
+      const departure = mapFlight(row, location.id);
+      if (hasFlightExpired(departure, now)) return 'omitted';
+      return {
+        ...departure,
+        destination: getUniqueDestination(row),
+        codeshareFlightNumbers: listCodeshareNumbers(row),
+      };
+    });
 }

@@ -80,6 +80,13 @@ describe('stop resolution', () => {
     expect(efa.requests).toMatchObject([{ query: { name_dm: '10000002' } }]);
   });
 
+  it('does not repeat a failed lookup', async () => {
+    const efa = createHarness();
+    await efa.fetchError(UNKNOWN_STOP, createJsonResponse({ locations: [] }));
+    expect((await efa.fetchError()).code).toBe('feed_bad_response');
+    expect(efa.requests).toEqual([]);
+  });
+
   it('selects the nearest rail stop among the results for a station name', async () => {
     const efa = createHarness(STATION);
     const locations = [
@@ -196,6 +203,11 @@ describe('rows', () => {
       createEvent('09:20', 5, { location: { id: STOP.code } })
     );
     expect(rows).toMatchObject([{ scheduled: '10:20' }]);
+    expect(
+      await fetchRows(
+        createEvent('09:10', 5, { location: { id: '700000000102' } })
+      )
+    ).toEqual([]);
   });
 
   it('omits departed and terminating buses, and those beyond two hours', async () => {

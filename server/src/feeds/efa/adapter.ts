@@ -1,4 +1,4 @@
-import { DAY_MS, type Location } from '@rightaway/contract';
+import { DAY_MS, HOUR_MS, type Location } from '@rightaway/contract';
 import { LRUCache } from 'lru-cache';
 import { err } from 'neverthrow';
 import type * as z from 'zod';
@@ -91,10 +91,17 @@ export function createEfaAdapter(settings: EfaSettings): BoardAdapter {
     max: MAX_CACHED_PLANNER_ID_COUNT,
     ttl: PLANNER_ID_TTL_MS,
   });
+  // Repeating a failed lookup at each poll would use up the daily quota.
+  const lookupErrors = new LRUCache<string, ApiError>({
+    max: MAX_CACHED_PLANNER_ID_COUNT,
+    ttl: HOUR_MS,
+  });
 
   return {
     async fetchBoard(query, sendRequest) {
       const { location } = query;
+      const cachedError = lookupErrors.get(location.id);
+      if (cachedError) return err(cachedError);
       const client = createClient(settings, sendRequest);
 
       /** Returns undefined when `stopId` does not identify `location`. */
@@ -118,15 +125,14 @@ export function createEfaAdapter(settings: EfaSettings): BoardAdapter {
       const plannerId = await client.findPlannerId(location);
       if (plannerId.isErr()) return err(plannerId.error);
       plannerIds.set(location.id, plannerId.value);
-      return (
-        (await fetchStopBoard(plannerId.value)) ??
-        err(
-          new ApiError(
-            'feed_bad_response',
-            `Provider has no stop that matches ${location.id}`
-          )
-        )
+      const plannerBoard = await fetchStopBoard(plannerId.value);
+      if (plannerBoard !== undefined) return plannerBoard;
+      const error = new ApiError(
+        'feed_bad_response',
+        `Provider has no stop that matches ${location.id}`
       );
+      lookupErrors.set(location.id, error);
+      return err(error);
     },
   };
 }

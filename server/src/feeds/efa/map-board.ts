@@ -17,6 +17,8 @@ import {
 
 export const MAX_EVENT_COUNT = 100;
 
+const ATCO_CODE_PATTERN = /^700\d{9}$/;
+
 type Message = FeedBoard['messages'][number];
 
 const SEVERITY_BY_PRIORITY = new Map<unknown, Message['severity']>([
@@ -76,7 +78,13 @@ function selectOwnEvents(
   const stopEvents = modeEvents.filter(
     (event) => event.location?.id === location.code
   );
-  return stopEvents.length > 0 ? stopEvents : modeEvents;
+  return stopEvents.length > 0
+    ? stopEvents
+    : modeEvents.filter(
+        (event) =>
+          location.mode !== 'bus' ||
+          !ATCO_CODE_PATTERN.test(event.location?.id ?? '')
+      );
 }
 
 /** A notice is repeated on each event that it affects. */

@@ -6,6 +6,7 @@ import {
 import { err } from 'neverthrow';
 
 import type { BoardAdapter, FeedBoard, FeedResponse } from '../adapter.types';
+import { BOARD_WINDOW_MINUTES } from '../board-window';
 import { collectDepartures, type MappedRow } from '../collect-departures';
 import { parseJsonResponse } from '../parse-response';
 import { createRequest, type LdbwsSettings } from './create-request';
@@ -13,7 +14,6 @@ import { mapMessages } from './map-messages';
 import { mapRows } from './map-rows';
 import { stationBoardSchema } from './schemas';
 
-const WINDOW_MINUTES = 120;
 const MIN_WINDOW_MINUTES = 30;
 const PAGE_ROW_COUNT = 149;
 const MAX_REQUEST_COUNT = 5;
@@ -44,7 +44,7 @@ export function createLdbwsBoardAdapter(settings: LdbwsSettings): BoardAdapter {
       const rows: MappedRow[] = [];
       let messages: FeedBoard['messages'] | undefined;
       let coveredMinutes = 0;
-      let endMinutes = WINDOW_MINUTES;
+      let endMinutes = BOARD_WINDOW_MINUTES;
       for (
         let requestCount = 0;
         requestCount < MAX_REQUEST_COUNT && coveredMinutes < endMinutes;

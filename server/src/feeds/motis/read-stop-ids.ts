@@ -1,3 +1,5 @@
+import { CRS_CODE_PATTERN } from '@rightaway/contract';
+
 import { describeError } from '../../describe-error';
 import {
   defineTableFormat,
@@ -5,7 +7,6 @@ import {
 } from '../../locations/import/csv/read-table';
 
 const STATION_LOCATION_TYPE = '1';
-const CRS_PATTERN = /^[A-Z]{3}$/;
 
 const format = defineTableFormat({
   columns: {
@@ -15,7 +16,7 @@ const format = defineTableFormat({
   },
   parseRow: (getCell) =>
     getCell('locationType') === STATION_LOCATION_TYPE &&
-    CRS_PATTERN.test(getCell('code'))
+    CRS_CODE_PATTERN.test(getCell('code'))
       ? { code: getCell('code'), stopId: getCell('stopId') }
       : 'no station with a CRS code',
 });

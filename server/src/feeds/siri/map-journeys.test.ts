@@ -29,6 +29,17 @@ describe('times', () => {
     }
   );
 
+  it('marks a bus whose departure is reported delayed without an estimate', async () => {
+    const rows = await fetchRows([
+      createVisit({
+        AimedArrivalTime: '15:00:00',
+        AimedDepartureTime: '15:00:00',
+        DepartureStatus: 'delayed',
+      }),
+    ]);
+    expect(rows).toMatchObject([{ expected: 'Delayed', isDelayed: true }]);
+  });
+
   it('keeps a bus due 20 seconds after its expected time', async () => {
     const rows = await fetchRows(
       [createVisit({ ExpectedArrivalTime: '10:00:00' })],
@@ -189,6 +200,22 @@ describe('service ids', () => {
       createVisit(aimedCall, { DirectionName: 'Zoo' }),
     ]);
     expect(new Set(rows.map(({ serviceId }) => serviceId)).size).toBe(2);
+  });
+
+  it('differ for two vehicles on one journey', async () => {
+    const rows = await fetchRows(
+      ['41', '42'].map((VehicleRef) => createVisit(liveCall, { VehicleRef }))
+    );
+    expect(rows).toHaveLength(2);
+  });
+
+  it('omit the timetable duplicate of a bus that left early', async () => {
+    expect(
+      await fetchRows([
+        createVisit(aimedCall),
+        createVisit({ ...aimedCall, ExpectedDepartureTime: '15:17:00' }),
+      ])
+    ).toEqual([]);
   });
 
   it('merge a repeated journey into its live row', async () => {

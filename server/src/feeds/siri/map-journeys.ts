@@ -10,6 +10,11 @@ interface CallEvent {
   readonly status?: string;
 }
 
+interface SiriCall extends BusCall {
+  readonly vehicleRef: string | undefined;
+  readonly hasLeft: boolean;
+}
+
 /** An untracked bus can repeat its aimed times as expected times. */
 function readCallEvents({
   Monitored: isMonitored,
@@ -51,7 +56,7 @@ function hasJourneyLeft(events: readonly CallEvent[], now: Date): boolean {
 function readBusCall(
   journey: SiriJourney,
   query: FeedBoardQuery
-): BusCall | 'omitted' | 'malformed' {
+): SiriCall | 'omitted' | 'malformed' {
   const events = readCallEvents(journey);
   const [arrival, departure] = events;
   const displayedEvent =
@@ -69,7 +74,7 @@ function readBusCall(
     (journey.DestinationRef === undefined
       ? destination === query.location.name
       : journey.DestinationRef === query.location.code);
-  if (isTerminating || hasJourneyLeft(events, query.now)) return 'omitted';
+  if (isTerminating) return 'omitted';
 
   // Journey references and item identifiers are not unique on all servers, and
   // NextBuses words the destination differently once a bus is tracked.
@@ -83,7 +88,12 @@ function readBusCall(
     destination,
     scheduledAt: displayedEvent.aimedAt ?? departure.aimedAt,
     expectedAt: displayedEvent.expectedAt,
-    isReportedDelayed: displayedEvent.status === 'delayed',
+    vehicleRef: journey.VehicleRef,
+    hasLeft: hasJourneyLeft(events, query.now),
+    isReportedDelayed: (displayedEvent.expectedAt
+      ? [displayedEvent]
+      : events
+    ).some(({ status }) => status === 'delayed'),
     isCancelled: events.some(({ status }) => status === 'cancelled'),
   };
 }
@@ -92,7 +102,22 @@ function hasLiveData(call: BusCall): boolean {
   return call.isCancelled || call.expectedAt !== undefined;
 }
 
-/** Calls with live data come first, so that they win over a timetable duplicate. */
+/** Appends `field` to the keys that calls with different values of it share. */
+function disambiguateKeys(
+  calls: readonly SiriCall[],
+  field: 'destination' | 'vehicleRef'
+): SiriCall[] {
+  const valuesByKey = groupDistinctValues(
+    calls.map((call) => [call.rowKey, call[field]])
+  );
+  return calls.map((call) =>
+    (valuesByKey.get(call.rowKey)?.size ?? 0) > 1
+      ? { ...call, rowKey: `${call.rowKey}|${call[field]}` }
+      : call
+  );
+}
+
+/** A call with live data replaces its timetable duplicate, even after it has left. */
 export function mapJourneys(
   journeys: readonly (SiriJourney | 'malformed')[],
   query: FeedBoardQuery
@@ -100,19 +125,21 @@ export function mapJourneys(
   const rows = journeys.map((journey) =>
     journey === 'malformed' ? journey : readBusCall(journey, query)
   );
-  const calls = rows
-    .filter((row) => typeof row === 'object')
-    .sort((first, second) => +hasLiveData(second) - +hasLiveData(first));
-  const destinationsByKey = groupDistinctValues(
-    calls.map(({ rowKey, destination }) => [rowKey, destination])
+  const calls = disambiguateKeys(
+    disambiguateKeys(
+      rows.filter((row) => typeof row === 'object'),
+      'destination'
+    ),
+    'vehicleRef'
   );
-  const getUniqueKey = ({ rowKey, destination }: BusCall): string =>
-    destinationsByKey.get(rowKey)?.size === 1
-      ? rowKey
-      : `${rowKey}|${destination}`;
+  const liveKeys = new Set(
+    calls.filter(hasLiveData).map(({ rowKey }) => rowKey)
+  );
   return [
     ...calls.map((call) =>
-      createBusDeparture({ ...call, rowKey: getUniqueKey(call) }, query)
+      call.hasLeft || (!hasLiveData(call) && liveKeys.has(call.rowKey))
+        ? 'omitted'
+        : createBusDeparture(call, query)
     ),
     ...rows.filter((row) => typeof row === 'string'),
   ];

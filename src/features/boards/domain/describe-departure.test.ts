@@ -53,6 +53,13 @@ test.each([
     'Due',
     'past',
   ],
+  [
+    { ...NO_ESTIMATE, isDelayed: true },
+    { minutesToArrival: -20 },
+    'Delayed · 08:00',
+    '–',
+    'delayed',
+  ],
   [{ isCancelled: true }, {}, 'Cancelled · 08:00', '–', 'cancelled'],
 ])(
   'a bus with %j and %j reads "%s" and "%s"',

@@ -97,17 +97,15 @@ function describeBus(
 ): DepartureDescription {
   const { route = text.unknownValue, destination } = departure;
   const service = text.spoken.service(text.spoken.route(route), destination);
-  if (departure.isCancelled) {
+  // Without an estimate, a delayed bus's timetable says nothing about its arrival.
+  if (departure.isCancelled || (departure.isDelayed && !departure.expectedAt)) {
+    const statusText = formatEstimate(departure);
     return {
-      status: 'cancelled',
+      status: getRowStatus(departure),
       leadingText: route,
-      detailText: joinDetails([text.cancelled, departure.scheduled]),
+      detailText: joinDetails([statusText, departure.scheduled]),
       trailingText: text.unknownValue,
-      spokenText: joinSpokenParts([
-        service,
-        departure.scheduled,
-        text.cancelled,
-      ]),
+      spokenText: joinSpokenParts([service, departure.scheduled, statusText]),
     };
   }
   const arrivalAt = getEffectiveTime(departure);
@@ -115,11 +113,7 @@ function describeBus(
   const details = [
     isStale ? text.expected(formatUkTime(arrivalAt)) : sourceText,
     departure.isDelayed &&
-      (departure.expectedAt
-        ? text.minutesLate(
-            getMinutesToArrival(arrivalAt, departure.scheduledAt)
-          )
-        : text.delayed),
+      text.minutesLate(getMinutesToArrival(arrivalAt, departure.scheduledAt)),
   ];
   const isDue = minutesToArrival <= 0;
   return {

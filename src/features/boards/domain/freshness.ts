@@ -2,10 +2,8 @@ import {
   formatUkDate,
   getEpochMs,
   getUkDayDifference,
-  SECOND_MS,
+  STALE_AGE_MS,
 } from '@rightaway/contract';
-
-const STALE_AGE_MS = 120 * SECOND_MS;
 
 /** Data from the future is stale too: the device's clock is then unreliable. */
 export function isDataStale(fetchedAt: string, now: Date): boolean {

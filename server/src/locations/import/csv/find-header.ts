@@ -30,7 +30,7 @@ export interface Header extends LeadingRow {
 }
 
 /** Ignores case, spacing, punctuation and footnote marks such as "[note 1]". */
-function normalizeName(name: string): string {
+function normalizeHeaderName(name: string): string {
   return name.toLowerCase().replace(/\[.*?\]|[^a-z0-9]/g, '');
 }
 
@@ -62,10 +62,10 @@ function matchColumns(
   cells: readonly string[],
   columns: HeaderFormat['columns']
 ): Map<string, number> {
-  const cellNames = cells.map(normalizeName);
+  const cellNames = cells.map(normalizeHeaderName);
   const entries = Object.entries(columns).flatMap(([column, names]) => {
     const name = names
-      .map(normalizeName)
+      .map(normalizeHeaderName)
       .find((candidate) => cellNames.includes(candidate));
     return name ? [[column, cellNames.indexOf(name)] as const] : [];
   });
@@ -98,7 +98,7 @@ export function findHeader(
   if (!row || missingNames.length > 0) {
     throw new Error(`the header is missing column ${missingNames.join(', ')}`);
   }
-  const cellNames = row.cells.map(normalizeName);
+  const cellNames = row.cells.map(normalizeHeaderName);
   for (const cellIndex of row.cellIndexes.values()) {
     if (cellNames.lastIndexOf(cellNames[cellIndex] ?? '') !== cellIndex) {
       throw new Error(`the header repeats column ${row.cells[cellIndex]}`);

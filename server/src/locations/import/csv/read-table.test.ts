@@ -122,7 +122,7 @@ test('refuses a download with an error status', async () => {
   await expect(readItems(url)).rejects.toThrow('HTTP status 403');
 });
 
-test('refuses a download that breaks off between two rows', async () => {
+test('refuses a download that is truncated between two rows', async () => {
   const url = await serveFile((_, response) =>
     response.write(TEXT, () => response.destroy())
   );

@@ -61,7 +61,10 @@ function parseCells<Item>(
 }
 
 /** Whether cells are missing, or the value in the last column is invalid. */
-function isRowCut(cells: readonly string[], table: Table<unknown>): boolean {
+function isRowTruncated(
+  cells: readonly string[],
+  table: Table<unknown>
+): boolean {
   const { cellCount, cellIndexes } = table.header;
   const item = parseCells(cells, table);
   const [lastColumn] =
@@ -117,7 +120,10 @@ export async function* readTable<Item extends object>(
       yield items;
     }
 
-    if (!lastText.endsWith('\n') && isRowCut(lastCells, { header, format })) {
+    if (
+      !lastText.endsWith('\n') &&
+      isRowTruncated(lastCells, { header, format })
+    ) {
       throw new Error(`the file is truncated: it ends inside row ${rowNumber}`);
     }
     if (itemCount === 0) {

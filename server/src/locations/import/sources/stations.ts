@@ -1,3 +1,5 @@
+import { CRS_CODE_PATTERN } from '@rightaway/contract';
+
 import { estimateStationRankWeight } from '../../rank-weight';
 import { defineTableFormat } from '../csv/read-table';
 import {
@@ -6,7 +8,6 @@ import {
   readNameAndPosition,
 } from './parse-cells';
 
-const CRS_CODE = /^[A-Z]{3}$/;
 const MAX_PASSENGER_COUNT = 1_000_000_000;
 
 export const stationsFormat = defineTableFormat({
@@ -18,7 +19,7 @@ export const stationsFormat = defineTableFormat({
   },
   parseRow: (getCell) => {
     const code = getCell('code').toUpperCase();
-    if (!CRS_CODE.test(code)) return 'invalid code';
+    if (!CRS_CODE_PATTERN.test(code)) return 'invalid code';
     return parseLocation({
       mode: 'train',
       code,
@@ -36,7 +37,7 @@ export const stationUsageFormat = defineTableFormat({
   },
   parseRow: (getCell) => {
     const code = getCell('code').toUpperCase();
-    if (!CRS_CODE.test(code)) return 'invalid code';
+    if (!CRS_CODE_PATTERN.test(code)) return 'invalid code';
     const countText = getCell('passengerCount');
     if (!/\d/.test(countText)) return 'no passenger count';
     const count = Math.round(parseGroupedNumber(countText));

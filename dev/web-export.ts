@@ -17,6 +17,7 @@ const EMPTY_MAP_DIRECTORY = '.cache/empty-map';
 const INPUT_DIRECTORIES = ['assets', 'packages', 'public', 'src'];
 const INPUT_FILES = [
   'app.json',
+  'babel.config.cjs',
   'metro.config.cjs',
   'package.json',
   'package-lock.json',

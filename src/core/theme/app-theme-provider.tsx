@@ -2,7 +2,7 @@ import { DarkTheme, ThemeProvider } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 import {
   configureFonts,
-  MD3DarkTheme,
+  DefaultTheme,
   PaperProvider,
 } from 'react-native-paper';
 
@@ -26,8 +26,9 @@ export function AppThemeProvider({
     const { colors, typography } = app;
     return {
       app,
+      // Importing Paper's dark theme would bundle all of its components.
       paper: {
-        ...MD3DarkTheme,
+        ...DefaultTheme,
         fonts: configureFonts({
           config: {
             ...typography.detailBold,
@@ -36,7 +37,7 @@ export function AppThemeProvider({
           },
         }),
         colors: {
-          ...MD3DarkTheme.colors,
+          ...DefaultTheme.colors,
           inverseSurface: colors.surface,
           inverseOnSurface: colors.text,
           inversePrimary: colors.text,

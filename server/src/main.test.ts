@@ -24,10 +24,13 @@ async function occupyPort(onTestFinished) {
 }
 
 test.concurrent(
-  'names a bad setting in a .env that has a byte order mark and CRLF',
+  'reads a blank variable from a .env that has a byte order mark and CRLF, and names its bad value',
   () =>
     expectStartFailure(
-      { environmentFile: '\uFEFFPORT=http\r\nHOST=127.0.0.1\r\n' },
+      {
+        environment: { PORT: '' },
+        environmentFile: '\uFEFFPORT=http\r\nHOST=127.0.0.1\r\n',
+      },
       'PORT must be an integer'
     )
 );

@@ -22,7 +22,7 @@ const SHUTDOWN_TIMEOUT_MS = 15 * SECOND_MS;
 const DRAIN_INTERVAL_MS = 100;
 
 /**
- * A connection that a network fault has silenced would keep its pool slot for
+ * A connection left unresponsive by a network fault would keep its pool slot for
  * ever. The pool closes idle connections before this timeout.
  */
 function createDatabaseSocket(): Socket {
@@ -34,7 +34,7 @@ function createDatabaseSocket(): Socket {
 
 await runCommand(async () => {
   const config = loadConfig();
-  const isDatabaseFilled = await runWithDatabase(hasLocations);
+  const hasLocationRows = await runWithDatabase(hasLocations);
   const database = openDatabase({
     connectionString: config.databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -55,5 +55,5 @@ await runCommand(async () => {
     await database.destroy();
   });
   await startListening(server, config);
-  if (!isDatabaseFilled) server.log.error(NO_LOCATIONS_MESSAGE);
+  if (!hasLocationRows) server.log.error(NO_LOCATIONS_MESSAGE);
 });

@@ -1,6 +1,5 @@
 import {
   type Board,
-  type BoardQuery,
   boardSchema,
   type Departure,
   isTranslinkLocation,
@@ -62,14 +61,11 @@ export function createServiceReader(
     return departure && { board, serviceBodies, departure };
   }
 
-  /** A filtered board, or a newer one on another instance, can have more rows. */
-  async function findRowOnOtherBoards(
-    boardQuery: BoardQuery,
+  async function findStoredRow(
+    keyPattern: string,
     serviceId: string
   ): Promise<BoardRow | undefined> {
-    const bodies = await feedReader.listRecentBodies(
-      getBoardCacheKey(boardQuery)
-    );
+    const bodies = await feedReader.listRecentBodies(keyPattern);
     const body = bodies.find(({ json }) => json.includes(`"${serviceId}"`));
     return body && findRow(body, serviceId);
   }
@@ -128,6 +124,7 @@ export function createServiceReader(
     }
     return feedReader.readBody({
       feedName: 'rail',
+      isDetailsCall: true,
       locationId: query.location.id,
       cacheKey: `service:${query.departure.serviceId}`,
       isRefresh: options.isRefresh,
@@ -143,14 +140,24 @@ export function createServiceReader(
     const locationResult = await locations.findLocation(locationId);
     if (locationResult.isErr()) return err(locationResult.error);
     const location = locationResult.value;
-    const boardBody = await readBoard({ locationId, mode }, options);
-    if (boardBody.isErr()) return boardBody;
-    const row =
-      findRow(boardBody.value, serviceId) ??
-      (await findRowOnOtherBoards({ locationId, mode }, serviceId));
+    const hasDetailsFeed = mode === 'train' && !isTranslinkLocation(location);
+    const boardKey = getBoardCacheKey({ locationId, mode });
+    // A filtered board's train must open even if the unfiltered board fails.
+    let row =
+      hasDetailsFeed && !feedReader.findCachedBody(boardKey)
+        ? await findStoredRow(`${boardKey}_%`, serviceId)
+        : undefined;
+    if (row === undefined) {
+      const boardBody = await readBoard({ locationId, mode }, options);
+      if (boardBody.isErr()) return boardBody;
+      // A filtered board, or a newer one on another instance, can have more rows.
+      row =
+        findRow(boardBody.value, serviceId) ??
+        (await findStoredRow(`${boardKey}%`, serviceId));
+    }
     if (row === undefined) return err(createExpiredError());
 
-    if (mode === 'train' && !isTranslinkLocation(location)) {
+    if (hasDetailsFeed) {
       return readTrainDetails({ location, departure: row.departure }, options);
     }
     const body =

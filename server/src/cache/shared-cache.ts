@@ -29,6 +29,11 @@ export interface CacheEntry {
   readonly storedAtMs: number;
 }
 
+/** Our own refusal costs no provider call and can end at any moment. */
+export function isCacheable({ result }: CacheEntry): boolean {
+  return result.isOk() || result.error.code !== 'feed_unavailable';
+}
+
 export interface SharedCacheRead {
   readonly cacheKey: string;
   readonly maxAgeMs: number;
@@ -40,8 +45,8 @@ export interface SharedCacheRead {
 export interface SharedCache {
   /** Calls `fetchEntry` unless another instance has the result or is fetching it. */
   readonly readEntry: (read: SharedCacheRead) => Promise<CacheEntry>;
-  /** Returns the newest stored bodies whose keys start with `keyPrefix`. */
-  readonly listRecentBodies: (keyPrefix: string) => Promise<EncodedBody[]>;
+  /** Returns the newest stored bodies whose keys match the LIKE pattern. */
+  readonly listRecentBodies: (keyPattern: string) => Promise<EncodedBody[]>;
 }
 
 /**
@@ -118,14 +123,15 @@ export function createSharedCache(
     const now = sql<Date>`now()`;
     await updateRow(cacheKey, {
       lease_expires_at: now,
-      ...entry.result.match(
-        (body) => ({ gzip_body: body.gzip, fetched_at: now }),
-        (error) => ({
-          error_code: error.code,
-          error_message: error.message,
-          failed_at: now,
-        })
-      ),
+      ...(isCacheable(entry) &&
+        entry.result.match(
+          (body) => ({ gzip_body: body.gzip, fetched_at: now }),
+          (error) => ({
+            error_code: error.code,
+            error_message: error.message,
+            failed_at: now,
+          })
+        )),
     });
     return entry;
   }
@@ -145,12 +151,12 @@ export function createSharedCache(
     return { result: err(createTimeoutError()), storedAtMs: Date.now() };
   }
 
-  async function listRecentBodies(keyPrefix: string): Promise<EncodedBody[]> {
+  async function listRecentBodies(keyPattern: string): Promise<EncodedBody[]> {
     const rows = await guardQuery(() =>
       database
         .selectFrom('feed_cache')
         .select('gzip_body')
-        .where('cache_key', 'like', `${keyPrefix}%`)
+        .where('cache_key', 'like', keyPattern)
         .where(getAgeMs('fetched_at'), '<', MAX_RECENT_BODY_AGE_MS)
         .orderBy('fetched_at', 'desc')
         .limit(MAX_RECENT_BODY_COUNT)

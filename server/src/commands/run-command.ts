@@ -19,12 +19,14 @@ export function readEnvironmentFile(): NodeJS.Dict<string> {
 }
 
 /**
- * Loads the variables of `.env` that are not set yet, and runs `main`. A
+ * Loads the variables of `.env` that are unset or blank, and runs `main`. A
  * failure prints one line and exits with status 1.
  */
 export async function runCommand(main: () => Promise<void>): Promise<void> {
   try {
-    Object.assign(process.env, { ...readEnvironmentFile(), ...process.env });
+    for (const [name, value] of Object.entries(readEnvironmentFile())) {
+      if (!process.env[name]?.trim()) process.env[name] = value;
+    }
     await main();
   } catch (error) {
     console.error(describeError(error));

@@ -55,6 +55,9 @@ test.each([
   ['FLIGHT_REQUESTS_PER_SECOND', 'fast'],
   ['CORS_ORIGINS', '*'],
   ['TRUST_PROXY', 'nginx'],
+  ['TRUST_PROXY', '0.0.0.0/0'],
+  ['TFL_URL', 'https://api.example/?key=secret'],
+  ['TFL_URL', 'https://api.example/#top'],
 ])('names %s without quoting the invalid value %s', (name, value) => {
   const { message } = parseConfig({ [name]: value })._unsafeUnwrapErr();
   expect(message).toContain(`${name} must be`);
@@ -66,4 +69,17 @@ test('reports every problem on one line', () => {
   expect(result._unsafeUnwrapErr().message).toMatch(
     /^.*PORT must be .*; FLIGHT_API_KEY must be set.*$/
   );
+});
+
+test('keeps the SIRI endpoint as it is written, and accepts the debug level', () => {
+  const url = 'https://bus.example/siri/?version=2/';
+  const result = parseConfig({
+    SIRI_URL: url,
+    SIRI_USERNAME: 'user',
+    LOG_LEVEL: 'debug',
+  });
+  expect(result._unsafeUnwrap()).toMatchObject({
+    logLevel: 'debug',
+    providers: { siri: { url } },
+  });
 });

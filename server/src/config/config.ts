@@ -12,7 +12,7 @@ import * as types from './setting-types';
 
 export type { ServerConfig };
 
-export const MAX_CACHE_TTL_SECONDS = 3600;
+const MAX_CACHE_TTL_SECONDS = 3600;
 
 const DEFAULT_CACHE_TTL_SECONDS = 30;
 
@@ -60,9 +60,10 @@ class SettingsReader {
 
   readProvider<Fields>(
     urlName: string,
-    readFields: () => Fields
+    readFields: () => Fields,
+    urlType = types.BASE_URL
   ): (Fields & { url: string }) | undefined {
-    const url = this.readSetting(urlName, types.PROVIDER_URL);
+    const url = this.readSetting(urlName, urlType);
     return url === undefined ? undefined : { url, ...readFields() };
   }
 }
@@ -75,10 +76,14 @@ function readProviders(reader: SettingsReader): ProviderSettings {
     railService: reader.readProvider('RAIL_SERVICE_URL', () => ({
       apiKey: reader.readCredential('RAIL_SERVICE_API_KEY'),
     })),
-    siri: reader.readProvider('SIRI_URL', () => ({
-      username: reader.readCredential('SIRI_USERNAME', types.TEXT),
-      password: reader.readSetting('SIRI_PASSWORD', types.TEXT),
-    })),
+    siri: reader.readProvider(
+      'SIRI_URL',
+      () => ({
+        username: reader.readCredential('SIRI_USERNAME', types.TEXT),
+        password: reader.readSetting('SIRI_PASSWORD', types.TEXT),
+      }),
+      types.ENDPOINT_URL
+    ),
     tfl: reader.readProvider('TFL_URL', () => ({
       apiKey: reader.readSetting('TFL_API_KEY', types.API_KEY),
     })),

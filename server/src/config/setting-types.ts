@@ -48,9 +48,17 @@ export const HEADER_NAME: SettingType<string> = {
   description: 'an HTTP header name',
 };
 
-export const PROVIDER_URL: SettingType<string> = {
-  schema: httpUrlSchema.transform((url) => url.replace(/\/+$/, '')),
+export const ENDPOINT_URL: SettingType<string> = {
+  schema: httpUrlSchema,
   description: 'a URL that starts with http:// or https://',
+};
+
+/** An adapter appends a path to it. */
+export const BASE_URL: SettingType<string> = {
+  schema: httpUrlSchema
+    .regex(/^[^?#]*$/)
+    .transform((url) => url.replace(/\/+$/, '')),
+  description: `${ENDPOINT_URL.description} and has no query or fragment`,
 };
 
 export const POSTGRES_URL: SettingType<string> = {
@@ -72,14 +80,18 @@ export const PROXY_LIST: SettingType<string[]> = {
     .transform((isTrusted) => (isTrusted ? ['loopback', 'uniquelocal'] : []))
     .or(
       listSchema.pipe(
-        z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))
+        z.array(
+          z
+            .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+            .refine((range) => !range.endsWith('/0'))
+        )
       )
     ),
   description:
-    'true, false, or a comma-separated list of IP addresses and CIDR ranges',
+    'true, false, or a comma-separated list of IP addresses and CIDR ranges other than /0',
 };
 
-const logLevelSchema = z.enum(['info', 'warn', 'error', 'silent']);
+const logLevelSchema = z.enum(['debug', 'info', 'warn', 'error', 'silent']);
 export const LOG_LEVEL: SettingType<z.infer<typeof logLevelSchema>> = {
   schema: logLevelSchema,
   description: `one of ${logLevelSchema.options.join(', ')}`,

@@ -54,7 +54,11 @@ export function createQueryGuard(logger: FastifyBaseLogger): GuardQuery {
       .execute(() => addTimeout(executeQuery()))
       .then(
         (value) => ok(value),
-        () =>
-          err(new ApiError('database_unavailable', 'Database is unavailable'))
+        (cause: unknown) =>
+          err(
+            new ApiError('database_unavailable', 'Database is unavailable', {
+              cause,
+            })
+          )
       );
 }

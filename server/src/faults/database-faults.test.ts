@@ -146,7 +146,7 @@ test.concurrent(
 );
 
 test.concurrent(
-  'every request is answered in time while the database is silent',
+  'every request is answered in time while the database is unresponsive',
   async ({ startInstance, proxy }) => {
     const instance = await startInstance({
       ...SHORT_TTLS,
@@ -154,11 +154,11 @@ test.concurrent(
       FLIGHT_DAILY_REQUEST_LIMIT: '100',
     });
     const { fetchedAt } = await requestJson(instance, getBoardPath('air-LHR'));
-    // Fills the pool, so that the outage silences established connections.
+    // Fills the pool, so that established connections become unresponsive.
     await Promise.all(
       Array.from({ length: 30 }, () => requestJson(instance, NEARBY_PATH))
     );
-    proxy.setMode('silent');
+    proxy.setMode('unresponsive');
     await sleep(1100);
 
     const [board, ...errors] = await Promise.all([

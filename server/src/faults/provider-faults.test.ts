@@ -60,7 +60,7 @@ const FAULTS = [
 ];
 
 test.concurrent(
-  'each provider fault gets a typed error in time, spares other feeds and ends without a restart',
+  'each provider fault gets a typed error in time, does not affect other feeds and ends without a restart',
   async ({ startInstance, provider }) => {
     const instance = await startInstance();
     provider.setHandler('rail-board', (exchange) => {

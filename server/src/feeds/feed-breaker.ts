@@ -63,8 +63,8 @@ export function createFeedBreaker(): FeedBreaker {
             failingLocationIds.add(locationId);
             return true;
           }
-          // A busy failing location that wins every probe must not keep the
-          // circuit open, so its second probe in a row closes it.
+          // A failing location that is selected for every probe must not keep
+          // the circuit open, so its second probe in a row closes it.
           const isRepeatedProbe = failedProbeLocationId === locationId;
           failedProbeLocationId = locationId;
           return !isRepeatedProbe;

@@ -6,6 +6,7 @@ import { createMemoryCache, type MemoryCache } from '../cache/memory-cache';
 import {
   type CacheEntry,
   createSharedCache,
+  isCacheable,
   type SharedCache,
 } from '../cache/shared-cache';
 import type { FeedLimits, FeedName } from '../config/config.types';
@@ -108,6 +109,7 @@ export function createFeedReader(options: FeedReaderOptions): FeedReader {
       deadlineMs,
       fetchEntry,
     });
+    if (!isCacheable(entry)) return entry.result;
     if (entry.result.isOk()) bodies.storeEntry(cacheKey, entry, cacheTtlMs);
     else failures.storeEntry(cacheKey, entry, maxFailureAgeMs);
     return entry.result;

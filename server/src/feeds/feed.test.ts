@@ -5,7 +5,12 @@ import { describe, expect } from 'vitest';
 
 import { ageCache } from '../testing/age-cache';
 import { test } from '../testing/server-fixtures';
-import { getBoardPath, LOCATION_IDS, STATION_IDS } from '../testing/test-data';
+import {
+  getBoardPath,
+  getServicePath,
+  LOCATION_IDS,
+  STATION_IDS,
+} from '../testing/test-data';
 import { BREAKER_LOCATION_COUNT, BREAKER_OPEN_MS } from './feed-breaker';
 import { MAX_RESPONSE_BYTES } from './send-http-request';
 
@@ -75,6 +80,24 @@ describe('provider requests', () => {
     );
   });
 
+  test('are not repeated after a 429 for an exhausted plan', async ({
+    createInstance,
+    provider,
+  }) => {
+    const server = await createInstance();
+    const getFlightState = async () =>
+      (await server.inject('/health')).json().feeds.flight;
+    provider.setHandler('flight', ({ response }) =>
+      response.writeHead(429).end('{"message":"MONTHLY quota exceeded"}')
+    );
+    expect(await requestBoard(server, 'air-LHR')).toBe('feed_quota_exceeded');
+    expect(provider.getRequestCount('flight')).toBe(1);
+    expect(await getFlightState()).toBe('quota_exceeded');
+    provider.setHandler('flight');
+    await requestBoard(server, 'air-MAN');
+    expect(await getFlightState()).toBe('ok');
+  });
+
   test('are repeated once after a 429', async ({
     createInstance,
     provider,
@@ -89,6 +112,41 @@ describe('provider requests', () => {
 });
 
 describe('circuit breaker', () => {
+  test('stays closed for boards when the details key is wrong', async ({
+    createInstance,
+    provider,
+  }) => {
+    const server = await createInstance();
+    provider.setHandler('rail-service', ({ response }) =>
+      response.writeHead(401).end()
+    );
+    const boards = await Promise.all(
+      STATION_IDS.slice(0, BREAKER_LOCATION_COUNT + 1).map((id) =>
+        server.inject(getBoardPath(id))
+      )
+    );
+    for (const board of boards)
+      await server.inject(getServicePath(board.json().departures[0].serviceId));
+    expect(provider.getRequestCount('rail-service')).toBe(
+      BREAKER_LOCATION_COUNT
+    );
+    expect(await requestBoard(server, 'train-YRK')).toBe('ok');
+  });
+
+  test('leaves no refusal in the cache of a feed with a daily limit', async ({
+    createInstance,
+    provider,
+    storage,
+  }) => {
+    const server = await createInstance({ RAIL_DAILY_REQUEST_LIMIT: '100' });
+    await ageCache(storage.database, 0);
+    await failStations(server, provider, 503);
+    expect(await requestBoard(server, 'train-EDB')).toBe('feed_unavailable');
+    provider.setHandler('rail-board');
+    await ageCache(storage.database, BREAKER_OPEN_MS);
+    expect(await requestBoard(server, 'train-EDB')).toBe('ok');
+  });
+
   test('stays closed while one station fails repeatedly', async ({
     createInstance,
     provider,
@@ -132,7 +190,7 @@ describe('circuit breaker', () => {
     expect((await server.inject('/health')).json().status).toBe('ok');
   });
 
-  test('is not kept open by one failing station that wins every probe', async ({
+  test('is not kept open by one failing station that is selected for every probe', async ({
     createInstance,
     provider,
     storage,

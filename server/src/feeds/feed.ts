@@ -21,6 +21,9 @@ export const FEED_TIMEOUT_MS = 8 * SECOND_MS;
 const MIN_RESPONSE_TIME_MS = 2 * SECOND_MS;
 const THROTTLE_RETRY_DELAY_MS = SECOND_MS;
 
+/** Distinguishes a 429 for an exhausted plan from one for a burst. */
+const QUOTA_PATTERN = /\b(monthly|daily) quota\b/i;
+
 export const FEED_STATES = [
   'not_configured',
   'ok',
@@ -32,6 +35,8 @@ export type FeedState = (typeof FEED_STATES)[number];
 export interface FeedCall<Value> {
   /** The circuit breaker counts failures once per location. */
   readonly locationId: string;
+  /** Details have their own key, so their failures must not suspend boards. */
+  readonly isDetailsCall?: boolean;
   /** Epoch milliseconds by which every request of the call ends. */
   readonly deadlineMs: number;
   readonly fetchValue: (
@@ -51,13 +56,17 @@ export function createFeed(
   options: FeedQuotaOptions & { readonly logger: FastifyBaseLogger }
 ): Feed {
   const quota = createFeedQuota(options);
-  const breaker = createFeedBreaker();
+  const mainBreaker = createFeedBreaker();
+  const detailsBreaker = createFeedBreaker();
+  let isProviderQuotaExceeded = false;
 
   async function callProvider<Value>({
     locationId,
+    isDetailsCall,
     deadlineMs,
     fetchValue,
   }: FeedCall<Value>): Promise<ApiResult<Value>> {
+    const breaker = isDetailsCall ? detailsBreaker : mainBreaker;
     const getRemainingMs = (): number => Math.max(0, deadlineMs - Date.now());
     const getMaxDelayMs = (): number =>
       Math.max(0, getRemainingMs() - MIN_RESPONSE_TIME_MS);
@@ -76,7 +85,10 @@ export function createFeed(
 
     const result = await fetchValue(async (request) => {
       const response = await sendOnce(request);
-      const isThrottled = response.isOk() && response.value.status === 429;
+      if (response.isErr()) return response;
+      const { status, body } = response.value;
+      isProviderQuotaExceeded = status === 429 && QUOTA_PATTERN.test(body);
+      const isThrottled = status === 429 && !isProviderQuotaExceeded;
       if (!isThrottled || getMaxDelayMs() < THROTTLE_RETRY_DELAY_MS) {
         return response;
       }
@@ -91,8 +103,11 @@ export function createFeed(
   return {
     callProvider,
     getState() {
-      if (quota.isExhausted()) return 'quota_exceeded';
-      return breaker.isOpen() ? 'unavailable' : 'ok';
+      if (quota.isExhausted() || isProviderQuotaExceeded)
+        return 'quota_exceeded';
+      return mainBreaker.isOpen() || detailsBreaker.isOpen()
+        ? 'unavailable'
+        : 'ok';
     },
   };
 }

@@ -109,3 +109,17 @@ test('an unexpected error is logged without its properties and hidden from the c
   expect(logLines.join('')).toContain('clock failure');
   expect(logLines.join('')).not.toContain(STUB_API_KEY);
 });
+
+test('a failed query is logged with its code and without its message', async ({
+  createInstance,
+  logLines,
+  storage,
+}) => {
+  const server = await createInstance(
+    {},
+    { database: storage.database.withSchema('absent_schema') }
+  );
+  await server.inject(getBoardPath('train-KGX'));
+  expect(logLines.join('')).toContain('"causeCode":"42P01"');
+  expect(logLines.join('')).not.toContain('absent_schema');
+});

@@ -37,6 +37,15 @@ export function sendError(
       'Unexpected error'
     );
   }
+  const { cause } = error;
+  if (
+    code === 'database_unavailable' &&
+    cause instanceof Error &&
+    'code' in cause
+  ) {
+    // Only the code: PostgreSQL's message can quote a parameter.
+    request.log.warn({ causeCode: cause.code }, 'Database query failed');
+  }
   const body: ApiErrorBody = { code, message };
   reply.status(statusCode).header('cache-control', 'no-store').send(body);
 }

@@ -131,7 +131,9 @@ describe('GET /service', () => {
       await createInstance(),
       `${KINGS_CROSS_PATH}&callingPointCode=YRK`
     );
-    const service = await readService(await createInstance(), servicePath);
+    const server = await createInstance();
+    await server.inject(KINGS_CROSS_PATH);
+    const service = await readService(server, servicePath);
     expect(service.callingPoints).toHaveLength(5);
   });
 
@@ -153,6 +155,19 @@ describe('GET /service', () => {
       expect(provider.getRequestCount('rail-service')).toBe(0);
     }
   );
+
+  test("resolves a filtered board's train while the unfiltered board fails", async ({
+    createInstance,
+    provider,
+  }) => {
+    const server = await createInstance();
+    const servicePath = await getFirstServicePath(
+      server,
+      `${KINGS_CROSS_PATH}&callingPointCode=EDB`
+    );
+    provider.setHandler('rail-board', ({ response }) => response.destroy());
+    expect((await server.inject(servicePath)).statusCode).toBe(200);
+  });
 
   test('answers 410 once the service has left the board', async ({
     createInstance,

@@ -11,7 +11,7 @@ import type { Adapters } from '../feeds/adapters';
 import { FEED_STATES } from '../feeds/feed';
 import type { FeedReader } from '../feeds/feed-reader';
 
-export const healthSchema = z.object({
+const healthSchema = z.object({
   status: z.enum(['ok', 'degraded']),
   database: z.enum(['ok', 'empty', 'unavailable']),
   feeds: z.record(z.enum(FEED_NAMES), z.enum(FEED_STATES)),
@@ -41,7 +41,7 @@ export function registerHealthRoute(
     async handler(): Promise<z.infer<typeof healthSchema>> {
       const lookup = await guardQuery(() => hasLocations(database));
       const databaseState = lookup.match(
-        (isFilled) => (isFilled ? 'ok' : 'empty'),
+        (hasLocationRows) => (hasLocationRows ? 'ok' : 'empty'),
         () => 'unavailable' as const
       );
       const feeds = mapFeeds((feedName) =>

@@ -4,8 +4,8 @@ import pg from 'pg';
 
 import { listenOnLoopback } from './listen-on-loopback';
 
-/** `reset` closes every connection; `silent` keeps them open and drops bytes. */
-type ProxyMode = 'forward' | 'reset' | 'silent';
+/** `reset` closes every connection; `unresponsive` keeps them open and drops bytes. */
+type ProxyMode = 'forward' | 'reset' | 'unresponsive';
 
 export interface DatabaseProxy {
   readonly databaseUrl: string;

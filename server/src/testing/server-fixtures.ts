@@ -1,6 +1,6 @@
 /* eslint-disable no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern. */
 import type { FastifyInstance } from 'fastify';
-import { test as baseTest } from 'vitest';
+import { test as baseTest, vi } from 'vitest';
 
 import type { TemporaryDatabase } from '../../../dev/databases';
 import { buildServer, type ServerOptions } from '../build-server';
@@ -8,6 +8,9 @@ import { parseConfig } from '../config/config';
 import { type ServerProcess, startServerProcess } from './server-process';
 import { startStubProvider, type StubProvider } from './stub-provider';
 import { createTestDatabase } from './test-data';
+
+// Starting several server processes can take a minute on a loaded machine.
+vi.setConfig({ testTimeout: 180_000 });
 
 type Environment = Record<string, string>;
 

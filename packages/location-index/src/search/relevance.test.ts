@@ -68,7 +68,7 @@ it('lists exact names, other names, localities, then locality prefixes', () => {
   ]);
 });
 
-it('ignores words around the exact name of a station as a last resort', () => {
+it('ignores words around the exact name of a station as a fallback', () => {
   expect(searchIds('newcastle upon tyne')).toEqual(['train-NCL']);
   expect(searchIds('london bushey')).toEqual(['train-BSH']);
 });

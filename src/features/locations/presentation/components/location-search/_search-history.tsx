@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { AppText } from '@/core/components/app-text';
 import { MessageView } from '@/core/components/message-view';
-import { Touchable } from '@/core/components/touchable';
+import { TextButton } from '@/core/components/text-button';
 import { strings } from '@/core/i18n/strings';
 import { SPACING } from '@/core/theme/theme';
 import { useDependencies } from '@/dependencies';
@@ -45,14 +45,10 @@ export function SearchHistory({
         <AppText variant="headline" color="secondaryText" headingLevel={2}>
           {strings.locations.recentTitle}
         </AppText>
-        <Touchable
-          style={styles.clearButton}
+        <TextButton
+          label={strings.locations.clearRecent}
           onPress={recentLocationsStore.clearLocations}
-        >
-          <AppText variant="detailBold">
-            {strings.locations.clearRecent}
-          </AppText>
-        </Touchable>
+        />
       </View>
       <SearchList locations={locations} onSelect={onSelect} />
     </>
@@ -65,7 +61,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingHorizontal: SPACING.m,
+    paddingLeft: SPACING.m,
   },
-  clearButton: { justifyContent: 'center' },
 });

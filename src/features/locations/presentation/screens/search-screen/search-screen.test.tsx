@@ -81,7 +81,7 @@ test('Retry loads an index that failed to load, and keeps the query', async () =
   expect(await screen.findByText('Edinburgh Waverley')).toBeOnTheScreen();
 });
 
-test('an opened result heads the ten recent locations until cleared', async () => {
+test('an opened result is first among the ten recent locations until cleared', async () => {
   const { storage } = await renderSearch({
     'recent-locations': TEST_LOCATIONS.slice(0, 11),
   });

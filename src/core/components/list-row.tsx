@@ -6,6 +6,7 @@ import { LAYOUT, RADII, SPACING } from '../theme/theme';
 import { useAppTheme } from '../theme/theme-context';
 import { AppIcon } from './app-icon';
 import { AppText } from './app-text';
+import { RowButton } from './row-button/row-button';
 import { Touchable, type TouchableProps } from './touchable';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
@@ -24,8 +25,10 @@ export function ListRow({
   ...touchableProps
 }: ListRowProps): ReactNode {
   const { colors } = useAppTheme();
+  const Row =
+    touchableProps['aria-label'] === undefined ? Touchable : RowButton;
   return (
-    <Touchable
+    <Row
       {...touchableProps}
       style={[listStyles.row, { backgroundColor: colors.surface }, style]}
     >
@@ -39,7 +42,7 @@ export function ListRow({
         )}
       </View>
       {trailing}
-    </Touchable>
+    </Row>
   );
 }
 

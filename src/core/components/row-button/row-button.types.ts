@@ -1,6 +1,4 @@
 import type { TouchableProps } from '../touchable';
 
-/** A row of several cells that a screen reader speaks as one sentence. */
-export interface RowButtonProps extends TouchableProps {
-  readonly 'aria-label': string;
-}
+/** A row of several cells. A screen reader speaks `aria-label` in their place. */
+export type RowButtonProps = TouchableProps;

@@ -54,9 +54,11 @@ for (const [name, state] of Object.entries(SCREEN_STATES)) {
       }
       await page.goto(state.path);
       await state.prepare?.(page, setScenario);
-      await expect(
-        page.getByText(state.expectedText).filter({ visible: true }).first()
-      ).toBeVisible();
+      const stateText = page
+        .getByText(state.expectedText)
+        .filter({ visible: true })
+        .first();
+      await expect(stateText).toBeVisible();
 
       await expect
         .poll(
@@ -68,6 +70,8 @@ for (const [name, state] of Object.entries(SCREEN_STATES)) {
         await page.setViewportSize(viewport);
         // A list measures its rows in the frames after a resize.
         await page.waitForTimeout(250);
+        // A loading state ends with its request's timeout.
+        if (state.scenario !== 'timeout') await expect(stateText).toBeVisible();
         await expect
           .poll(
             () => page.evaluate(listLayoutFaults),

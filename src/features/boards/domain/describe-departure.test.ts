@@ -73,7 +73,7 @@ test.each([
 test.each([
   [{ ...NO_ESTIMATE, status: 'scheduled' }, 'Scheduled', 'normal'],
   [{ ...LATE, status: 'delayed' }, 'Delayed to 08:07', 'delayed'],
-  [{ ...LATE, status: 'boarding' }, 'Boarding · Delayed to 08:07', 'delayed'],
+  [{ ...LATE, status: 'boarding' }, 'Boarding · Exp 08:07', 'delayed'],
   [{ ...LATE, status: 'departed' }, 'Departed', 'past'],
 ] as const)('a flight with %j reads "%s"', (fields, statusText, status) => {
   expect(

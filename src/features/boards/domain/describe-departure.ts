@@ -57,11 +57,14 @@ export function formatFlightStatus({
   expectedAt,
   isDelayed,
 }: Partial<Pick<Departure, 'status' | 'expectedAt' | 'isDelayed'>>): string {
-  const delayText = expectedAt && text.delayedTo(formatUkTime(expectedAt));
-  if (status === 'delayed' && delayText) return delayText;
+  const expectedTime = expectedAt && formatUkTime(expectedAt);
+  if (status === 'delayed' && expectedTime) return text.delayedTo(expectedTime);
   return joinDetails([
     text.flightStatuses[status],
-    isDelayed && status !== 'departed' && delayText,
+    isDelayed &&
+      status !== 'departed' &&
+      expectedTime &&
+      text.expectedShort(expectedTime),
   ]);
 }
 

@@ -1,7 +1,10 @@
 import type { Location } from '@rightaway/contract';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import { type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
 
+import { IconButton } from '@/core/components/icon-button';
+import { strings } from '@/core/i18n/strings';
 import { usePolledState } from '@/core/polling/use-polled-state';
 import { LAYOUT, SPACING } from '@/core/theme/theme';
 import { useTextScale } from '@/core/theme/theme-context';
@@ -14,8 +17,8 @@ import {
 import { findFlights } from '../../../domain/find-flights';
 import { BoardEmptyState } from './_board-empty-state';
 import {
-  BoardFilterButton,
   BoardFilterChip,
+  BoardFilterEditor,
   type BoardFilterProps,
 } from './_board-filter';
 import {
@@ -57,6 +60,7 @@ export function BoardView({
   const state = usePolledState(store);
   usePlatformChangeAlert(store, { filter, isVisible });
 
+  const [isEditingFilter, setIsEditingFilter] = useState(false);
   const [flightQuery, setFlightQuery] = useState<string>();
   const searchText = flightQuery?.trim() ?? '';
   const allDepartures = state.value?.departures;
@@ -69,8 +73,10 @@ export function BoardView({
     [allDepartures, searchText, filter]
   );
 
+  // Not the window: a keyboard resizes that, which would remount the search field.
   const isHeadingFixed =
-    useWindowDimensions().height / useTextScale() >= MIN_FIXED_HEADING_HEIGHT;
+    Dimensions.get('screen').height / useTextScale() >=
+    MIN_FIXED_HEADING_HEIGHT;
   const refreshBoard = (): void => void store.forceRefresh();
   const heading = (
     <View style={[styles.heading, isHeadingFixed && styles.fixedHeading]}>
@@ -87,11 +93,10 @@ export function BoardView({
             onQueryChange={setFlightQuery}
           />
         )}
-        <BoardFilterButton
-          location={location}
-          departures={allDepartures ?? []}
-          filter={filter}
-          onFilterChange={onFilterChange}
+        <IconButton
+          icon={ListFilter}
+          label={strings.boards.filter}
+          onPress={() => setIsEditingFilter(true)}
         />
       </BoardHeading>
       <BoardFlightSearchField
@@ -111,6 +116,15 @@ export function BoardView({
 
   return (
     <View style={styles.board}>
+      {isEditingFilter && (
+        <BoardFilterEditor
+          location={location}
+          departures={allDepartures ?? []}
+          filter={filter}
+          onFilterChange={onFilterChange}
+          onClose={() => setIsEditingFilter(false)}
+        />
+      )}
       {isHeadingFixed && heading}
       <BoardList
         location={location}

@@ -3,13 +3,11 @@ import {
   isTranslinkLocation,
   type Location,
 } from '@rightaway/contract';
-import ListFilter from 'lucide-react-native/icons/list-filter';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '@/core/components/chip';
-import { IconButton } from '@/core/components/icon-button';
 import { strings } from '@/core/i18n/strings';
 import { useDependencies } from '@/dependencies';
 import { StationPicker } from '@/features/locations/presentation/components/station-picker';
@@ -22,57 +20,45 @@ export interface BoardFilterProps {
   readonly onFilterChange: (filter: BoardFilter | undefined) => void;
 }
 
-interface BoardFilterButtonProps extends BoardFilterProps {
+interface BoardFilterEditorProps extends BoardFilterProps {
   readonly location: Location;
   readonly departures: readonly Departure[];
+  readonly onClose: () => void;
 }
 
-export function BoardFilterButton({
+export function BoardFilterEditor({
   location,
   departures,
   filter,
   onFilterChange,
-}: BoardFilterButtonProps): ReactNode {
+  onClose,
+}: BoardFilterEditorProps): ReactNode {
   const { toastStore } = useDependencies();
-  const [isOpen, setIsOpen] = useState(false);
-  const closeEditor = (): void => setIsOpen(false);
-
-  const editor =
-    location.mode === 'train' && !isTranslinkLocation(location) ? (
-      <StationPicker
-        title={strings.boards.filterTitles.train}
-        onSelect={(station) => {
-          closeEditor();
-          if (station.id === location.id || isTranslinkLocation(station)) {
-            toastStore.showToast(strings.boards.unreachableStationFilter);
-          } else {
-            onFilterChange({
-              kind: 'callingPoint',
-              code: station.code,
-              name: station.name,
-            });
-          }
-        }}
-        onClose={closeEditor}
-      />
-    ) : (
-      <FilterDialog
-        mode={location.mode}
-        departures={departures}
-        filter={filter}
-        onApply={onFilterChange}
-        onClose={closeEditor}
-      />
-    );
-  return (
-    <>
-      <IconButton
-        icon={ListFilter}
-        label={strings.boards.filter}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && editor}
-    </>
+  return location.mode === 'train' && !isTranslinkLocation(location) ? (
+    <StationPicker
+      title={strings.boards.filterTitles.train}
+      onSelect={(station) => {
+        onClose();
+        if (station.id === location.id || isTranslinkLocation(station)) {
+          toastStore.showToast(strings.boards.unreachableStationFilter);
+        } else {
+          onFilterChange({
+            kind: 'callingPoint',
+            code: station.code,
+            name: station.name,
+          });
+        }
+      }}
+      onClose={onClose}
+    />
+  ) : (
+    <FilterDialog
+      mode={location.mode}
+      departures={departures}
+      filter={filter}
+      onApply={onFilterChange}
+      onClose={onClose}
+    />
   );
 }
 

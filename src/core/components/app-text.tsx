@@ -5,6 +5,7 @@ import {
   FONT_FAMILIES,
   type TextColorName,
   type TextVariant,
+  type Theme,
 } from '../theme/theme';
 import { useAppTheme } from '../theme/theme-context';
 
@@ -18,6 +19,27 @@ export interface AppTextProps extends TextProps {
   readonly headingLevel?: 1 | 2 | 3;
 }
 
+/** On web, a created style is one class list; a plain object is converted at each render. */
+const textStyles = new Map<string, TextProps['style']>();
+
+function getTextStyle(
+  { name, textScale, typography, colors }: Theme,
+  { variant, color }: Required<Pick<AppTextProps, 'variant' | 'color'>>
+): TextProps['style'] {
+  const key = `${name} ${textScale} ${variant} ${color}`;
+  if (!textStyles.has(key)) {
+    const { text } = StyleSheet.create({
+      text: {
+        ...typography[variant],
+        color: colors[color],
+        fontVariant: ['tabular-nums'],
+      },
+    });
+    textStyles.set(key, text);
+  }
+  return textStyles.get(key);
+}
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -25,22 +47,17 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const { typography, colors } = useAppTheme();
-  const typeStyle = typography[variant];
+  const theme = useAppTheme();
   return (
     <Text
       maxFontSizeMultiplier={
-        typeStyle.fontFamily === FONT_FAMILIES.dotMatrix
+        theme.typography[variant].fontFamily === FONT_FAMILIES.dotMatrix
           ? DOT_MATRIX_MAX_FONT_SCALE
           : undefined
       }
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...textProps}
-      style={[styles.text, typeStyle, { color: colors[color] }, style]}
+      style={[getTextStyle(theme, { variant, color }), style]}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'] },
-});

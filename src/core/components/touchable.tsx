@@ -1,15 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import {
-  Pressable,
-  type PressableProps,
-  StyleSheet,
-  type ViewProps,
-} from 'react-native';
-import Animated from 'react-native-reanimated';
+import { type PressableProps, StyleSheet, type ViewProps } from 'react-native';
 
 import { DURATIONS_MS, LAYOUT } from '../theme/theme';
-
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+import { AnimatedPressable } from './animated-pressable';
 
 const DIMMED_OPACITY = 0.55;
 
@@ -54,7 +47,7 @@ export function Touchable({
         {
           opacity: isPressed || pressableProps.disabled ? DIMMED_OPACITY : 1,
           transitionProperty: 'opacity',
-          transitionDuration: DURATIONS_MS.press,
+          transitionDuration: `${DURATIONS_MS.press}ms`,
         },
       ]}
     />

@@ -2,7 +2,6 @@ import type { Location } from '@rightaway/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AppState, type AppStateStatus, Platform } from 'react-native';
-import { Commands } from 'react-native-pager-view/src/PagerViewNativeComponent';
 
 import * as appText from '@/core/components/app-text';
 import {
@@ -32,6 +31,13 @@ jest.mock('expo-haptics', () => ({
 
 jest.mock('expo-localization', () => ({
   useCalendars: () => [{ timeZone: 'Europe/London' }],
+}));
+
+const mockDispatchCommand = jest.fn();
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererProxy'),
+  dispatchCommand: (_view: unknown, ...command: unknown[]) =>
+    mockDispatchCommand(...command),
 }));
 
 const ROUTES = {
@@ -204,9 +210,6 @@ describe('the pager', () => {
   });
 
   test('changes page by an accessibility action, despite a late initial event', async () => {
-    const setPageSpy = jest
-      .spyOn(Commands, 'setPageWithoutAnimation')
-      .mockImplementation();
     await renderBoards([STATION, AIRPORT]);
     await fireEvent(
       screen.getByLabelText('Saved stops'),
@@ -215,7 +218,10 @@ describe('the pager', () => {
     );
     await selectPage(0);
     expect(screen.getByRole('heading')).toHaveTextContent(AIRPORT.name);
-    expect(setPageSpy).toHaveBeenLastCalledWith(expect.anything(), 1);
+    expect(mockDispatchCommand).toHaveBeenLastCalledWith(
+      'setPageWithoutAnimation',
+      [1]
+    );
   });
 
   test('follows a swipe before it settles, and takes the touch from the row', async () => {

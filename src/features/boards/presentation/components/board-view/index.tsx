@@ -28,6 +28,7 @@ import {
 import { BoardHeading } from './_board-heading';
 import { BoardList } from './_board-list';
 import { BoardNotice } from './_board-notice';
+import { useBatchedRows } from './_use-batched-rows';
 import { usePlatformChangeAlert } from './_use-platform-change-alert';
 
 /** On a screen shorter than this, in unscaled points, the heading scrolls too. */
@@ -72,6 +73,7 @@ export function BoardView({
         : applyBoardFilter(allDepartures ?? [], filter),
     [allDepartures, searchText, filter]
   );
+  const renderedDepartures = useBatchedRows(departures, isVisible);
 
   // Not the window: a keyboard resizes that, which would remount the search field.
   const isHeadingFixed =
@@ -129,7 +131,7 @@ export function BoardView({
       <BoardList
         location={location}
         snapshot={state.value}
-        departures={departures}
+        departures={renderedDepartures}
         searchText={searchText}
         filter={filter}
         heading={!isHeadingFixed && heading}

@@ -17,7 +17,7 @@ import { BoardScreen } from '../presentation/screens/board-screen';
 import { PagerScreen } from '../presentation/screens/pager-screen';
 import { ServiceScreen } from '../presentation/screens/service-screen';
 
-const ROUTES = {
+export const ROUTES = {
   index: PagerScreen,
   'stops/[locationId]': BoardScreen,
   'services/[mode]/[serviceId]': ServiceScreen,

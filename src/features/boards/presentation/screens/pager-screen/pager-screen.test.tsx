@@ -16,6 +16,7 @@ import {
   advanceTime,
   BUS,
   renderBoards,
+  ROUTES,
   setAppState,
 } from '../../../testing/render-boards';
 

@@ -66,7 +66,7 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
       { locationId: 'air-LHR', filter: { kind: 'terminal', terminal: '5' } },
     ],
     scenario: 'delayed',
-    expectedText: 'Delayed to',
+    expectedText: 'Gate closed · Exp',
   },
   'pager-offline': {
     path: '/',

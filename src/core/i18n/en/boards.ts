@@ -27,7 +27,6 @@ export const boards = {
   offline: (time: string) => `Offline – showing ${time} data`,
   loadFailed: 'Couldn’t load departures',
   withdrawnTitle: 'This stop is no longer served',
-  possiblyWithdrawnTitle: 'This stop may no longer be served',
   withdrawnMessage: 'It may have moved or closed. Search for another stop.',
   noDepartures: (windowMinutes: number) =>
     `No departures in the next ${windowMinutes >= 120 ? '2 hours' : `${windowMinutes} minutes`}`,

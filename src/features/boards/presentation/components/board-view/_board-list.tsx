@@ -108,7 +108,8 @@ export function BoardList({
       data={departures}
       keyExtractor={getRowKey}
       renderItem={renderRow}
-      drawDistance={2 * LAYOUT.rowHeight}
+      // The list finds its anchor only among rendered rows, and a refresh shifts them.
+      drawDistance={(isAtTop ? 2 : 12) * LAYOUT.rowHeight}
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={
         <>

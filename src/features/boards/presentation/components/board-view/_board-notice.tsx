@@ -21,21 +21,20 @@ export function BoardNotice({
   state: { value, error },
   isVisible,
 }: BoardNoticeProps): ReactNode {
-  const isMissingFromIndex = useIsLocationWithdrawn(locationId);
+  const isMissingFromIndex = useIsLocationWithdrawn(
+    locationId,
+    value?.fetchedAt
+  );
   if (!error) return null;
-  const withdrawnProps = {
-    icon: MapPinOff,
-    message: strings.boards.withdrawnMessage,
-    isAnnounced: isVisible,
-  };
-  if (error.messageKey === 'unknownLocation') {
-    return (
-      value && (
-        <Notice {...withdrawnProps} title={strings.boards.withdrawnTitle} />
-      )
-    );
-  }
-  // Only the server is certain: its locations can be newer than the index.
+  const withdrawnNotice = (
+    <Notice
+      icon={MapPinOff}
+      title={strings.boards.withdrawnTitle}
+      message={strings.boards.withdrawnMessage}
+      isAnnounced={isVisible}
+    />
+  );
+  if (error.messageKey === 'unknownLocation') return value && withdrawnNotice;
   return (
     <>
       {value && (
@@ -45,12 +44,7 @@ export function BoardNotice({
           isAnnounced={isVisible}
         />
       )}
-      {isMissingFromIndex && (
-        <Notice
-          {...withdrawnProps}
-          title={strings.boards.possiblyWithdrawnTitle}
-        />
-      )}
+      {isMissingFromIndex && withdrawnNotice}
     </>
   );
 }

@@ -1,11 +1,9 @@
 import { type DOMAttributes, useRef } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 const MIN_DRAG_DISTANCE = 48;
 
 /** Returns handlers that scroll by one page after a horizontal mouse drag. */
 export function useMouseDrag(): DOMAttributes<HTMLElement> {
-  const isMotionReduced = useReducedMotion();
   const dragRef = useRef<{ startX: number; hasScrolled: boolean }>(undefined);
   return {
     onPointerDown({ pointerType, clientX, target }) {
@@ -23,9 +21,9 @@ export function useMouseDrag(): DOMAttributes<HTMLElement> {
       drag.hasScrolled = true;
       // Capturing retargets the click, so that the row under the pointer stays closed.
       currentTarget.setPointerCapture(pointerId);
+      // Not animated: a running smooth scroll overrides the next page change.
       currentTarget.scrollBy({
         left: Math.sign(distance) * currentTarget.clientWidth,
-        behavior: isMotionReduced ? 'instant' : 'smooth',
       });
     },
   };
